@@ -1,0 +1,32 @@
+import { z } from 'zod';
+
+export const decimalSchema = z.string().regex(/^\d{1,20}(\.\d{1,20})?$/);
+export const positiveDecimalSchema = decimalSchema.regex(/[1-9]/);
+export const instantSchema = z.iso.datetime();
+
+/** The year is bounded because PostgreSQL rejects year 0000, which ISO 8601 allows. */
+export const calendarDateSchema = z.iso.date().regex(/^20\d\d-/);
+
+export const apiErrorBodySchema = z.object({
+  code: z.string(),
+  message: z.string(),
+  retryAfterSeconds: z.number().optional(),
+});
+export type ApiErrorBody = z.infer<typeof apiErrorBodySchema>;
+
+/**
+ * Omits the items that fail `itemSchema`, so that an installed app accepts a newer server.
+ * A non-empty list without a valid item is rejected, so that it cannot replace cached data.
+ */
+export function createTolerantListSchema<Item>(itemSchema: z.ZodType<Item>): z.ZodType<Item[]> {
+  return z.array(z.unknown()).transform((items, context) => {
+    const validItems = items.flatMap((item) => {
+      const result = itemSchema.safeParse(item);
+      return result.success ? [result.data] : [];
+    });
+    if (items.length > 0 && validItems.length === 0) {
+      context.addIssue(`None of the ${items.length} list items matches the item schema`);
+    }
+    return validItems;
+  });
+}

@@ -1,0 +1,4 @@
+export * from './calculatorRate';
+export * from './crossRates';
+export * from './expression';
+export * from './keypad';

@@ -1,0 +1,4 @@
+export * from './coordinates';
+export * from './deviceCountry';
+export * from './regionFeatures';
+export * from './resolveRegion';
