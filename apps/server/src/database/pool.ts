@@ -1,0 +1,35 @@
+import pg, { type Pool, type PoolClient } from 'pg';
+import type { Logger } from 'pino';
+import { ConfigError } from '../config';
+
+/** The first parameter of every query function: the pool, or the client of a transaction. */
+export type Queryable = Pool | PoolClient;
+
+// pg would otherwise parse `date` into a Date in the time zone of the process.
+pg.types.setTypeParser(pg.types.builtins.DATE, (value) => value);
+
+export async function openPool(databaseUrl: string, logger: Logger): Promise<Pool> {
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: 5000,
+    keepAlive: true,
+  });
+  // An `error` event without a listener ends the process. The pool listens to idle clients only.
+  pool.on('error', (error) => logger.debug({ err: error }, 'Idle database client removed'));
+  pool.on('connect', (client) => {
+    client.on('error', (error) => logger.warn({ err: error }, 'Database connection lost'));
+  });
+
+  try {
+    await checkConnection(pool);
+  } catch (error) {
+    await pool.end();
+    const { message, code } = error as NodeJS.ErrnoException;
+    throw new ConfigError(`Cannot connect to PostgreSQL at DATABASE_URL: ${message || code}`);
+  }
+  return pool;
+}
+
+export async function checkConnection(client: Queryable): Promise<void> {
+  await client.query('SELECT 1');
+}

@@ -1,0 +1,33 @@
+import { MAX_HISTORY_DAYS } from '@morocota/core';
+import { Router } from 'express';
+import { z } from 'zod';
+import type { Dependencies } from '../dependencies';
+import { sendEncodedJson } from '../http/encodedJson';
+import { parseInput } from '../http/parseInput';
+import { createResponseCache } from '../http/responseCache';
+import { loadCurrentRates } from './loadCurrentRates';
+import { loadRateHistory } from './loadRateHistory';
+
+const CACHE_CONTROL = 'public, max-age=15';
+
+const historyQuerySchema = z.object({
+  days: z.coerce.number().int().min(1).max(MAX_HISTORY_DAYS).default(7),
+});
+
+export function createRatesRouter(dependencies: Dependencies): Router {
+  const router = Router();
+  const getCachedJson = createResponseCache(dependencies.config.responseCacheTtlMs);
+
+  router.get('/rates', async (request, response) => {
+    const json = await getCachedJson('rates', () => loadCurrentRates(dependencies));
+    sendEncodedJson(request, response, json, CACHE_CONTROL);
+  });
+
+  router.get('/rates/history', async (request, response) => {
+    const { days } = parseInput(historyQuerySchema, request.query);
+    const json = await getCachedJson(`history:${days}`, () => loadRateHistory(dependencies, days));
+    sendEncodedJson(request, response, json, CACHE_CONTROL);
+  });
+
+  return router;
+}
