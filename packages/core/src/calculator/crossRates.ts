@@ -3,6 +3,7 @@ import {
   BASES,
   getOtherBasis,
   isBasisSelectable,
+  isCustomRateApplicable,
   type Basis,
   type ExchangeRate,
   type PairQuery,
@@ -22,7 +23,9 @@ function listRowsForPair(query: PairQuery): CrossRateRow[] {
     return [{ currency, dollarBasis: getOtherBasis(basis), rate: getCalculatorRate(query) }];
   }
   if (currency === sourceCurrency) return [];
-  if (currency === 'USD' && isBasisSelectable(sourceCurrency, currency)) {
+  const isCustomPair =
+    query.customRate && isCustomRateApplicable(query.customRate, [sourceCurrency, currency]);
+  if (currency === 'USD' && !isCustomPair && isBasisSelectable(sourceCurrency, currency)) {
     return BASES.map((dollarBasis) => ({
       currency,
       dollarBasis,

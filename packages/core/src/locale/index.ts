@@ -1,2 +1,2 @@
 export * from './language';
-export * from './normalizeSearchText';
+export * from './searchText';
