@@ -6,7 +6,7 @@ import { createHealthRouter } from './health/router';
 import { createErrorHandler } from './http/errorHandler';
 import { HttpError } from './http/HttpError';
 import { createRequestLogger } from './http/requestLogger';
-import { createRatesRouter } from './rates/router';
+import { addRateRoutes } from './rates/router';
 
 const MAX_BODY_SIZE = '100kb';
 
@@ -15,11 +15,12 @@ export function createApp(dependencies: Dependencies): Express {
   const app = express();
   app.disable('x-powered-by');
   app.set('trust proxy', config.trustProxy);
-  // Helmet's other headers protect HTML pages, and would double the size of a rates response.
-  app.use(xContentTypeOptions());
 
-  // Every open app polls the rates, so they precede the request log and the body parser.
-  app.use(createRatesRouter(dependencies));
+  // Every open app polls the rates, so they precede all middleware.
+  addRateRoutes(app, dependencies);
+
+  // Helmet's other headers protect HTML pages, and are larger than most of our responses.
+  app.use(xContentTypeOptions());
 
   app.use(createRequestLogger(logger));
   app.use(compression({ threshold: 256 }));

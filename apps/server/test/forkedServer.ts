@@ -12,7 +12,16 @@ await runEntryPoint(async () => {
   const fixtures = Object.assign({}, ...modules);
 
   const context = await createTestContext();
-  const listener = await startListener(createApp(context), '127.0.0.1', 0);
+  const app = createApp(context);
+  const listener = await startListener(
+    (request, response) => {
+      // The app takes the time from this header, so it must follow the test clock.
+      response.setHeader('Date', context.clock.getNow().toUTCString());
+      app(request, response);
+    },
+    '127.0.0.1',
+    0
+  );
 
   process.on('message', async ({ name, args }) => {
     try {

@@ -1,5 +1,5 @@
 import { MAX_HISTORY_DAYS } from '@morocota/core';
-import { Router } from 'express';
+import type { Express } from 'express';
 import { z } from 'zod';
 import type { Dependencies } from '../dependencies';
 import { sendEncodedJson } from '../http/encodedJson';
@@ -14,20 +14,18 @@ const historyQuerySchema = z.object({
   days: z.coerce.number().int().min(1).max(MAX_HISTORY_DAYS).default(7),
 });
 
-export function createRatesRouter(dependencies: Dependencies): Router {
-  const router = Router();
-  const getCachedJson = createResponseCache(dependencies.config.responseCacheTtlMs);
+/** Adds the routes directly to `app`, because a nested router lowers their throughput. */
+export function addRateRoutes(app: Express, dependencies: Dependencies): void {
+  const getCachedJson = createResponseCache(dependencies.config.responseCacheTtlMs, CACHE_CONTROL);
 
-  router.get('/rates', async (request, response) => {
+  app.get('/rates', async (request, response) => {
     const json = await getCachedJson('rates', () => loadCurrentRates(dependencies));
-    sendEncodedJson(request, response, json, CACHE_CONTROL);
+    sendEncodedJson(request, response, json);
   });
 
-  router.get('/rates/history', async (request, response) => {
+  app.get('/rates/history', async (request, response) => {
     const { days } = parseInput(historyQuerySchema, request.query);
     const json = await getCachedJson(`history:${days}`, () => loadRateHistory(dependencies, days));
-    sendEncodedJson(request, response, json, CACHE_CONTROL);
+    sendEncodedJson(request, response, json);
   });
-
-  return router;
 }
