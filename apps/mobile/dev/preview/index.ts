@@ -1,0 +1,15 @@
+import '../../global.css';
+import { registerRootComponent } from 'expo';
+import { createRootComponent } from '~/createRootComponent';
+import { createFakeLocation } from '../../test/fakes/createFakeLocation';
+import { createDevelopmentConfig } from '../createDevelopmentConfig';
+import { browserTokenStorage } from './browserTokenStorage';
+import { readLocationParameters } from './readLocationParameters';
+
+registerRootComponent(
+  createRootComponent({
+    config: createDevelopmentConfig(window.location.hostname),
+    tokenStorage: browserTokenStorage,
+    location: createFakeLocation(readLocationParameters(window.location.search)),
+  })
+);

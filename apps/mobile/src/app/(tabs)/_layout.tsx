@@ -1,0 +1,2 @@
+export { ErrorBoundary } from '~/shared/ui';
+export { TabsLayout as default } from '~/view/shell';

@@ -1,0 +1,2 @@
+export { ErrorBoundary } from '~/shared/ui';
+export { CalculatorPage as default } from '~/view/calculator';

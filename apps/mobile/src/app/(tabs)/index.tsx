@@ -1,0 +1,2 @@
+export { ErrorBoundary } from '~/shared/ui';
+export { HomePage as default } from '~/view/home';

@@ -1,0 +1,2 @@
+export { ErrorBoundary } from '~/shared/ui';
+export { GapPage as default } from '~/view/gap';

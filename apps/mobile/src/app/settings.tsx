@@ -1,0 +1,2 @@
+export { ErrorBoundary } from '~/shared/ui';
+export { SettingsPage as default } from '~/view/settings';

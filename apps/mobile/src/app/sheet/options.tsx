@@ -1,0 +1,2 @@
+export { ErrorBoundary } from '~/shared/ui';
+export { PickerSheet as default } from '~/view/picker';

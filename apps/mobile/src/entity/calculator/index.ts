@@ -1,0 +1,2 @@
+export { calculatorStore, updateCalculator, useCalculatorPair } from './model/calculatorStore';
+export { useRateDateStore } from './model/rateDateStore';

@@ -1,0 +1,6 @@
+import { rateListSchema, type Rate } from '@morocota/core';
+import type { ApiClient } from '~/shared/api';
+
+export function getRates(apiClient: ApiClient): Promise<Rate[]> {
+  return apiClient.sendRequest({ url: '/rates' }, rateListSchema);
+}

@@ -1,0 +1,1 @@
+export { useSettingPickers } from './model/useSettingPickers';

@@ -1,0 +1,5 @@
+export * from './ApiError';
+export * from './apiClient';
+export * from './QueryProvider';
+export { persistForSevenDays, persistUntilReplaced } from './queryPersisters';
+export * from './usePollingInterval';

@@ -1,0 +1,3 @@
+export * from './locationStore';
+export * from './useLocationRequest';
+export * from './useRegionFeatures';

@@ -1,0 +1,2 @@
+export * from './createPersistedStore';
+export * from './upsertById';

@@ -1,0 +1,1 @@
+export { GapPage } from './ui/GapPage';

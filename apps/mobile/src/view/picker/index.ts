@@ -1,0 +1,2 @@
+export { PickerSheet } from './ui/PickerSheet';
+export { SearchPickerSheet } from './ui/SearchPickerSheet';

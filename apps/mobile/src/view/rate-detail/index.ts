@@ -1,0 +1,1 @@
+export { RateDetailSheet } from './ui/RateDetailSheet';

@@ -1,0 +1,2 @@
+export { RootLayout } from './ui/RootLayout';
+export { TabsLayout } from './ui/TabsLayout';

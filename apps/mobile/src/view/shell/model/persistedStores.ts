@@ -1,0 +1,20 @@
+import { calculatorStore } from '~/entity/calculator';
+import { customRateStore, rateStore } from '~/entity/rate';
+import { clockReadingStore } from '~/shared/clock';
+import { locatedAreaStore } from '~/shared/location';
+import { settingsStore } from '~/shared/settings';
+import type { StoreControls } from '~/shared/storage';
+
+/** The stores that are read before the first screen. Query caches are read when a screen needs them. */
+export const PERSISTED_STORES: StoreControls[] = [
+  settingsStore,
+  clockReadingStore,
+  locatedAreaStore,
+  rateStore,
+  customRateStore,
+  calculatorStore,
+];
+
+export async function hydrateStores(): Promise<void> {
+  await Promise.all(PERSISTED_STORES.map((store) => store.hydrateValue()));
+}

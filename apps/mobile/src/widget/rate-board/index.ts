@@ -1,0 +1,1 @@
+export { RateBoard } from './ui/RateBoard';

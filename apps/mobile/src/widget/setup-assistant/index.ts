@@ -1,0 +1,1 @@
+export { SetupAssistant } from './ui/SetupAssistant';

@@ -1,0 +1,16 @@
+import type { Services } from '~/shared/services';
+import { createFakeLocation } from '../fakes/createFakeLocation';
+import { network } from './network';
+
+export function createTestServices(initialToken: string | null = null): Services {
+  let storedToken = initialToken;
+  return {
+    config: { apiUrl: network.url, donationAddresses: [] },
+    tokenStorage: {
+      readToken: async () => storedToken,
+      writeToken: async (token) => void (storedToken = token),
+      deleteToken: async () => void (storedToken = null),
+    },
+    location: createFakeLocation({ permission: 'undetermined' }),
+  };
+}

@@ -1,0 +1,7 @@
+export * from './actions';
+export * from './network';
+export * from './renderApp';
+export * from './setUpApp';
+export * from './setUpServer';
+export * from './time';
+export * from './queryTimers';
