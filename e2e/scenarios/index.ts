@@ -1,0 +1,3 @@
+import { RATE_SCENARIOS } from './rates';
+
+export const SCENARIOS = [...RATE_SCENARIOS];
