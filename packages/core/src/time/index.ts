@@ -1,3 +1,4 @@
 export * from './calendarDate';
 export * from './durations';
 export * from './serverTime';
+export * from './getRemainingSeconds';

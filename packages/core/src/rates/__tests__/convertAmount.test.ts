@@ -3,7 +3,7 @@ import { expect, it } from 'vitest';
 import { buildDecimalArbitrary } from '../../../test/arbitraries';
 import { EXAMPLE_RATES } from '../../../test/exampleRates';
 import { convertAmount } from '../convertAmount';
-import { isBasisSelectable } from '../exchangeRate';
+import { isBasisSelectable } from '../basis';
 
 function convertPair(amount, sourceCurrency, targetCurrency, basis, rates = EXAMPLE_RATES) {
   return convertAmount({ amount, sourceCurrency, targetCurrency, basis, rates });

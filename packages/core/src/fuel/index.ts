@@ -1,0 +1,2 @@
+export * from './fuelPurchase';
+export * from './plateSchedule';
