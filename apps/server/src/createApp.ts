@@ -1,12 +1,17 @@
 import compression from 'compression';
 import express, { type Express } from 'express';
 import { xContentTypeOptions } from 'helmet';
+import { createAuthRouter } from './auth/router';
 import type { Dependencies } from './dependencies';
 import { createHealthRouter } from './health/router';
 import { createErrorHandler } from './http/errorHandler';
 import { HttpError } from './http/HttpError';
 import { createRequestLogger } from './http/requestLogger';
+import { createMunicipalitiesRouter } from './municipalities/router';
+import { createPlateScheduleRouter } from './plate-schedule/router';
 import { addRateRoutes } from './rates/router';
+import { createRemoteConfigRouter } from './remote-config/router';
+import { createStationsRouter } from './stations/router';
 
 const MAX_BODY_SIZE = '100kb';
 
@@ -25,6 +30,17 @@ export function createApp(dependencies: Dependencies): Express {
   app.use(createRequestLogger(logger));
   app.use(compression({ threshold: 256 }));
   app.use(express.json({ limit: MAX_BODY_SIZE }));
+  app.use((_request, response, next) => {
+    // The safe default. Public reads replace it.
+    response.set('Cache-Control', 'no-store');
+    next();
+  });
+
+  app.use(createStationsRouter(dependencies));
+  app.use(createAuthRouter(dependencies));
+  app.use(createMunicipalitiesRouter(dependencies));
+  app.use(createPlateScheduleRouter(dependencies));
+  app.use(createRemoteConfigRouter(dependencies));
   app.use(createHealthRouter(dependencies));
 
   app.use((request) => {

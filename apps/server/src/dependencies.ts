@@ -4,6 +4,7 @@ import type { Config } from './config';
 import { applyMigrations } from './database/applyMigrations';
 import { openPool } from './database/pool';
 import { createLogger } from './logger';
+import { createMailer, type Mailer } from './mail/mailer';
 
 export interface Clock {
   getNow(): Date;
@@ -11,6 +12,7 @@ export interface Clock {
 
 export interface Dependencies {
   pool: Pool;
+  mailer: Mailer;
   clock: Clock;
   logger: Logger;
   config: Config;
@@ -21,5 +23,11 @@ export async function openDependencies(config: Config): Promise<Dependencies> {
   const logger = createLogger(config.logLevel);
   const pool = await openPool(config.databaseUrl, logger);
   await applyMigrations(config.databaseUrl, logger);
-  return { pool, clock: { getNow: () => new Date() }, logger, config };
+  return {
+    pool,
+    mailer: createMailer(config.smtpUrl, config.mailFrom),
+    clock: { getNow: () => new Date() },
+    logger,
+    config,
+  };
 }

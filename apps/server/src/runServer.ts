@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import type { RequestListener } from 'node:http';
 import type { Dependencies } from './dependencies';
 import { startListener } from './http/startListener';
+import { createCleanupJob } from './jobs/cleanup';
 import { startScheduler } from './jobs/scheduler';
 import { createRateJobs } from './rates/jobs';
 
@@ -11,7 +12,10 @@ const SHUTDOWN_TIMEOUT_MS = 8000;
 export async function runServer(app: RequestListener, dependencies: Dependencies): Promise<void> {
   const { config, logger, pool } = dependencies;
   const listener = await startListener(app, config.host, config.port);
-  const scheduler = startScheduler(createRateJobs(dependencies), dependencies);
+  const scheduler = startScheduler(
+    [...createRateJobs(dependencies), createCleanupJob(dependencies)],
+    dependencies
+  );
   logger.info({ host: config.host, port: listener.port }, 'Server listening');
 
   const [signal] = await Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);

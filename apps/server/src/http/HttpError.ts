@@ -9,3 +9,11 @@ export class HttpError extends Error {
     super(body.message);
   }
 }
+
+export function createNotFoundError(resourceName: string, id: string): HttpError {
+  return new HttpError(404, { code: 'not_found', message: `No ${resourceName} has id=${id}` });
+}
+
+export function createInvalidInputError(message: string): HttpError {
+  return new HttpError(400, { code: 'invalid_input', message });
+}

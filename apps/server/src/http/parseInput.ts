@@ -1,5 +1,7 @@
-import type { z } from 'zod';
-import { HttpError } from './HttpError';
+import { idSchema } from '@morocota/core';
+import type { Request } from 'express';
+import { z } from 'zod';
+import { createInvalidInputError } from './HttpError';
 
 /** Validates a request's body, query or parameters. Throws a 400 that names each invalid field. */
 export function parseInput<Output>(schema: z.ZodType<Output>, input: unknown): Output {
@@ -8,5 +10,19 @@ export function parseInput<Output>(schema: z.ZodType<Output>, input: unknown): O
   const problems = result.error.issues.map(
     (issue) => `${issue.path.join('.') || 'input'}: ${issue.message}`
   );
-  throw new HttpError(400, { code: 'invalid_input', message: problems.join('; ') });
+  throw createInvalidInputError(problems.join('; '));
+}
+
+/** A parameter without a value, as in `?municipality=`, counts as absent. */
+export function parseQuery<Output>(schema: z.ZodType<Output>, request: Request): Output {
+  return parseInput(
+    schema,
+    Object.fromEntries(Object.entries(request.query).filter(([, value]) => value !== ''))
+  );
+}
+
+const idParametersSchema = z.object({ id: idSchema });
+
+export function parseId(request: Request): string {
+  return parseInput(idParametersSchema, request.params).id;
 }

@@ -3,7 +3,7 @@ import type { Express } from 'express';
 import { z } from 'zod';
 import type { Dependencies } from '../dependencies';
 import { sendEncodedJson } from '../http/encodedJson';
-import { parseInput } from '../http/parseInput';
+import { parseQuery } from '../http/parseInput';
 import { createResponseCache } from '../http/responseCache';
 import { loadCurrentRates } from './loadCurrentRates';
 import { loadRateHistory } from './loadRateHistory';
@@ -24,7 +24,7 @@ export function addRateRoutes(app: Express, dependencies: Dependencies): void {
   });
 
   app.get('/rates/history', async (request, response) => {
-    const { days } = parseInput(historyQuerySchema, request.query);
+    const { days } = parseQuery(historyQuerySchema, request);
     const json = await getCachedJson(`history:${days}`, () => loadRateHistory(dependencies, days));
     sendEncodedJson(request, response, json);
   });

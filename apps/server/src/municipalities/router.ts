@@ -1,0 +1,16 @@
+import { Router } from 'express';
+import type { Dependencies } from '../dependencies';
+import { sendEncodedJson } from '../http/encodedJson';
+import { createResponseCache } from '../http/responseCache';
+import { selectMunicipalities } from './queries';
+
+export function createMunicipalitiesRouter({ pool, config }: Dependencies): Router {
+  const getCachedJson = createResponseCache(config.responseCacheTtlMs, 'public, max-age=86400');
+  return Router().get('/municipalities', async (request, response) => {
+    sendEncodedJson(
+      request,
+      response,
+      await getCachedJson('all', () => selectMunicipalities(pool))
+    );
+  });
+}

@@ -1,0 +1,105 @@
+import {
+  getClosedUntil,
+  getQueueCutoff,
+  resolveStatus,
+  summarizeQueue,
+  type Closure,
+  type Station,
+  type StationDetail,
+} from '@morocota/core';
+import type { Queryable } from '../database/pool';
+import { createNotFoundError } from '../http/HttpError';
+import { selectActiveClosures, type ClosureRecord } from './queries/closureReports';
+import { selectLatestVotes, type StationVote } from './queries/queueVotes';
+import { selectStations, type StationRecord } from './queries/stations';
+
+// Five decimals are about one metre, and shorten the country-wide list.
+const COORDINATE_SCALE = 1e5;
+
+function groupByStationId<Row extends { stationId: string }>(rows: Row[]): Map<string, Row[]> {
+  const groups = new Map<string, Row[]>();
+  for (const row of rows) {
+    const group = groups.get(row.stationId);
+    if (group) group.push(row);
+    else groups.set(row.stationId, [row]);
+  }
+  return groups;
+}
+
+function buildClosure({ id, reason, createdAt, expiresAt }: ClosureRecord): Closure {
+  return { id, reason, createdAt: createdAt.toISOString(), expiresAt: expiresAt.toISOString() };
+}
+
+function buildStationDetail(
+  record: StationRecord,
+  votes: StationVote[],
+  closures: Closure[],
+  now: Date
+): StationDetail {
+  const validUntil = record.validUntil?.toISOString() ?? null;
+  const closedUntil = getClosedUntil(closures.map((closure) => closure.expiresAt));
+  const { status, baseStatus } = resolveStatus(
+    { baseStatus: record.status, validUntil, closedUntil },
+    now
+  );
+  return {
+    id: record.id,
+    name: record.name,
+    municipality: record.municipality,
+    lat: Math.round(record.lat * COORDINATE_SCALE) / COORDINATE_SCALE,
+    lng: Math.round(record.lng * COORDINATE_SCALE) / COORDINATE_SCALE,
+    fuels: record.fuels,
+    status,
+    baseStatus,
+    validUntil,
+    closedUntil,
+    updatedAt: record.statusUpdatedAt.toISOString(),
+    queue: summarizeQueue(votes),
+    sourcePost: record.sourcePost,
+    closures,
+  };
+}
+
+async function addLiveState(
+  client: Queryable,
+  records: StationRecord[],
+  now: Date
+): Promise<StationDetail[]> {
+  const stationIds = records.map((record) => record.id);
+  const [votes, closures] = await Promise.all([
+    selectLatestVotes(client, stationIds, getQueueCutoff(now)).then(groupByStationId),
+    selectActiveClosures(client, stationIds, now).then(groupByStationId),
+  ]);
+  return records.map((record) =>
+    buildStationDetail(
+      record,
+      votes.get(record.id) ?? [],
+      closures.get(record.id)?.map(buildClosure) ?? [],
+      now
+    )
+  );
+}
+
+export async function loadStations(
+  client: Queryable,
+  municipality: string | undefined,
+  now: Date
+): Promise<Station[]> {
+  const records = await selectStations(client, { municipality }, { hasDetails: false });
+  return (await addLiveState(client, records, now)).map(
+    ({ sourcePost, closures, queue, ...station }) => ({
+      ...station,
+      queue: { level: queue.level, votes: queue.votes, lastVoteAt: queue.lastVoteAt },
+    })
+  );
+}
+
+export async function loadStationDetail(
+  client: Queryable,
+  id: string,
+  now: Date
+): Promise<StationDetail> {
+  const [station] = await addLiveState(client, await selectStations(client, { id }), now);
+  if (!station) throw createNotFoundError('station', id);
+  return station;
+}
