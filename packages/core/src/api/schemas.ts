@@ -2,10 +2,11 @@ import { z } from 'zod';
 
 export const decimalSchema = z.string().regex(/^\d{1,20}(\.\d{1,20})?$/);
 export const positiveDecimalSchema = decimalSchema.regex(/[1-9]/);
-export const instantSchema = z.iso.datetime();
 
-/** The year is bounded because PostgreSQL rejects year 0000, which ISO 8601 allows. */
-export const calendarDateSchema = z.iso.date().regex(/^20\d\d-/);
+// The year is bounded because PostgreSQL rejects year 0000, which ISO 8601 allows.
+const YEAR_PATTERN = /^20\d\d-/;
+export const instantSchema = z.iso.datetime().regex(YEAR_PATTERN);
+export const calendarDateSchema = z.iso.date().regex(YEAR_PATTERN);
 
 export const apiErrorBodySchema = z.object({
   code: z.string(),

@@ -1,11 +1,10 @@
 import { getCaracasDate, MINUTE_MS, type CalendarDate } from '../time';
-import type { Rate, RateCode, RateTable } from './schemas';
+import type { DatedRate, Rate, RateCode, RateTable } from './schemas';
 import { isValueDateConfirmed, selectRateInForce } from './valueDate';
 
 const STALE_AFTER_MS = 30 * MINUTE_MS;
 
 export interface ResolvedRate extends Rate {
-  ageMs: number;
   isStale: boolean;
 }
 export type ResolvedRates = Partial<Record<RateCode, ResolvedRate>>;
@@ -15,13 +14,15 @@ export type ValueDateChoice = 'previous' | 'current' | 'next';
 
 function applyValueDate(rate: Rate, today: CalendarDate): Rate {
   if (!rate.valueDate) return rate;
-  const entries = [
+  const entries: (DatedRate | undefined)[] = [
     rate.previous,
     { valueDate: rate.valueDate, vesPerUnit: rate.vesPerUnit },
     rate.next,
   ];
   const inForce = selectRateInForce(
-    entries.filter((entry) => entry !== undefined),
+    entries
+      .filter((entry) => entry !== undefined)
+      .map((entry) => ({ ...entry, source: entry.source ?? rate.source })),
     today
   );
   return { ...rate, ...inForce?.current, previous: inForce?.previous, next: inForce?.next };
@@ -37,9 +38,9 @@ export function resolveRates(rates: readonly Rate[], now: Date): ResolvedRates {
   const resolvedRates: ResolvedRates = {};
   for (const cachedRate of rates) {
     const rate = applyValueDate(cachedRate, today);
-    const ageMs = Math.max(0, now.getTime() - Date.parse(rate.fetchedAt));
+    const ageMs = now.getTime() - Date.parse(rate.fetchedAt);
     const isStale = ageMs > STALE_AFTER_MS || isValueDateStale(rate, today);
-    resolvedRates[rate.code] = { ...rate, ageMs, isStale };
+    resolvedRates[rate.code] = { ...rate, isStale };
   }
   return resolvedRates;
 }

@@ -15,9 +15,14 @@ export type OfficialRateCode = (typeof OFFICIAL_RATE_CODES)[number];
 /** Bolívares per unit for each available code. */
 export type RateTable = Partial<Record<RateCode, string>>;
 
+/** The `source` of an official rate that an operator entered while BCV was unreachable. */
+export const MANUAL_SOURCE = 'Manual';
+
 const datedRateSchema = z.object({
   valueDate: calendarDateSchema,
   vesPerUnit: positiveDecimalSchema,
+  /** Sent only when it differs from the `source` of the rate in force. */
+  source: z.string().optional(),
 });
 export type DatedRate = z.infer<typeof datedRateSchema>;
 
@@ -46,6 +51,8 @@ const rateHistoryPointSchema = z.object({
   copVes: historyValueSchema,
   clpVes: historyValueSchema,
   usdtVes: historyValueSchema,
+  /** Sent only when an operator entered the official values. */
+  isManual: z.boolean().optional(),
 });
 export type RateHistoryPoint = z.infer<typeof rateHistoryPointSchema>;
 export const rateHistorySchema = createTolerantListSchema(rateHistoryPointSchema);

@@ -38,6 +38,11 @@ export const knownFuelsSchema = z
   .array(z.string())
   .transform((fuels) => FUELS.filter((fuel) => fuels.includes(fuel)));
 
+/** For requests: rejects an unknown fuel, and removes duplicates. */
+export const fuelListSchema = z
+  .array(z.enum(FUELS))
+  .transform((fuels) => knownFuelsSchema.parse(fuels));
+
 const stationSchema = coordinatesSchema.extend({
   id: idSchema,
   name: z.string(),

@@ -30,3 +30,8 @@ export function countDaysBetween(startDate: CalendarDate, endDate: CalendarDate)
 export function listDates(startDate: CalendarDate, dayCount: number): CalendarDate[] {
   return Array.from({ length: dayCount }, (_, index) => addDays(startDate, index));
 }
+
+/** Returns the first instant after `date`. */
+export function getCaracasDayEnd(date: CalendarDate): Date {
+  return getCaracasDayStart(addDays(date, 1));
+}

@@ -1,0 +1,4 @@
+export * from './bulletin';
+export * from './moderation';
+export * from './rateSources';
+export * from './stationEdit';
