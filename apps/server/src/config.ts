@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { InputError } from './InputError';
 import { P2P_SOURCE_NAMES, type P2pSourceName, type RateSourceName } from './rates/sourceNames';
 
 export interface Config {
@@ -16,8 +17,6 @@ export interface Config {
   /** How long a process reuses an encoded rate response. */
   responseCacheTtlMs: number;
 }
-
-export class ConfigError extends Error {}
 
 const httpUrlSchema = z.url({ protocol: /^https?$/ });
 
@@ -49,16 +48,27 @@ const environmentSchema = z.object({
   BYBIT_URL: httpUrlSchema.default('https://api2.bybit.com'),
 });
 
-/** Throws a `ConfigError` that names each invalid variable. It omits values, which can be secret. */
-export function loadConfig(environment: NodeJS.ProcessEnv): Config {
-  const result = environmentSchema.safeParse(environment);
+/** Throws an `InputError` that names each invalid variable. It omits values, which can be secret. */
+function parseEnvironment<Output>(
+  schema: z.ZodType<Output>,
+  environment: NodeJS.ProcessEnv
+): Output {
+  const result = schema.safeParse(environment);
   if (!result.success) {
     const problems = result.error.issues.map(
       (issue) => `${String(issue.path[0])}: ${issue.message}`
     );
-    throw new ConfigError(`Invalid configuration. ${problems.join('; ')}`);
+    throw new InputError(`Invalid configuration. ${problems.join('; ')}`);
   }
-  const variables = result.data;
+  return result.data;
+}
+
+export function loadDatabaseUrl(environment: NodeJS.ProcessEnv): string {
+  return parseEnvironment(environmentSchema.pick({ DATABASE_URL: true }), environment).DATABASE_URL;
+}
+
+export function loadConfig(environment: NodeJS.ProcessEnv): Config {
+  const variables = parseEnvironment(environmentSchema, environment);
   return {
     databaseUrl: variables.DATABASE_URL,
     authSecret: variables.AUTH_SECRET,

@@ -7,7 +7,9 @@ import { createHealthRouter } from './health/router';
 import { createErrorHandler } from './http/errorHandler';
 import { HttpError } from './http/HttpError';
 import { createRequestLogger } from './http/requestLogger';
+import { createInboxRouter } from './inbox/router';
 import { createMunicipalitiesRouter } from './municipalities/router';
+import { createOperatorRouter } from './operator/router';
 import { createPlateScheduleRouter } from './plate-schedule/router';
 import { addRateRoutes } from './rates/router';
 import { createRemoteConfigRouter } from './remote-config/router';
@@ -41,7 +43,9 @@ export function createApp(dependencies: Dependencies): Express {
   app.use(createMunicipalitiesRouter(dependencies));
   app.use(createPlateScheduleRouter(dependencies));
   app.use(createRemoteConfigRouter(dependencies));
+  app.use(createInboxRouter(dependencies));
   app.use(createHealthRouter(dependencies));
+  app.use('/operator', createOperatorRouter(dependencies));
 
   app.use((request) => {
     throw new HttpError(404, {

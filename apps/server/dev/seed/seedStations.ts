@@ -2,7 +2,7 @@ import { addDays, CLOSURE_DURATION_MS, getCaracasDate, HOUR_MS, MINUTE_MS } from
 import { upsertUser } from '../../src/auth/queries/users';
 import type { Dependencies } from '../../src/dependencies';
 import { insertPlatePublication } from '../../src/plate-schedule/queries';
-import { createStationDraft } from '../../src/stations/createStationDraft';
+import { applyStationChange } from '../../src/stations/applyStationChange';
 import {
   deleteOwnClosureReports,
   insertClosureReport,
@@ -42,7 +42,7 @@ export async function seedStations({ pool, clock }: Dependencies): Promise<void>
       };
       const [stationId = ''] = await upsertStations(pool, [
         {
-          ...createStationDraft(facts, createdAt),
+          ...applyStationChange(undefined, facts, createdAt),
           id: existingStations.find((station) => station.name === facts.name)?.id,
           status,
           validUntil: validHours ? new Date(now.getTime() + validHours * HOUR_MS) : null,

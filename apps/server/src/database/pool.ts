@@ -1,6 +1,6 @@
 import pg, { type Pool, type PoolClient } from 'pg';
 import type { Logger } from 'pino';
-import { ConfigError } from '../config';
+import { InputError } from '../InputError';
 
 /** The first parameter of every query function: the pool, or the client of a transaction. */
 export type Queryable = Pool | PoolClient;
@@ -25,7 +25,7 @@ export async function openPool(databaseUrl: string, logger: Logger): Promise<Poo
   } catch (error) {
     await pool.end();
     const { message, code } = error as NodeJS.ErrnoException;
-    throw new ConfigError(`Cannot connect to PostgreSQL at DATABASE_URL: ${message || code}`);
+    throw new InputError(`Cannot connect to PostgreSQL at DATABASE_URL: ${message || code}`);
   }
   return pool;
 }

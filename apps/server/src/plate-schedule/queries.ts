@@ -18,11 +18,11 @@ export async function selectPlatePublications(
 
 export async function insertPlatePublication(
   client: Queryable,
-  { date, areaCode, digits }: PlatePublication
+  { date, areaCode, digits }: PlatePublication,
+  bulletinId?: string
 ): Promise<void> {
-  await client.query('INSERT INTO plate_schedules (date, area_code, digits) VALUES ($1, $2, $3)', [
-    date,
-    areaCode,
-    digits,
-  ]);
+  await client.query(
+    'INSERT INTO plate_schedules (date, area_code, digits, bulletin_id) VALUES ($1, $2, $3, $4)',
+    [date, areaCode, digits, bulletinId]
+  );
 }

@@ -1,5 +1,6 @@
 import {
   getCaracasDate,
+  MANUAL_SOURCE,
   OFFICIAL_RATE_CODES,
   selectRateInForce,
   type DatedRate,
@@ -7,7 +8,7 @@ import {
 } from '@morocota/core';
 import type { Dependencies } from '../dependencies';
 import { getMidpoint } from './p2p/quote';
-import { selectOfficialRatesAround } from './queries/officialRates';
+import { selectOfficialRatesAround, type OfficialRateRow } from './queries/officialRates';
 import { selectLatestP2pSample } from './queries/p2pSamples';
 import { selectSourceStatuses } from './queries/sourceStatuses';
 import { SOURCE_LABELS } from './sourceNames';
@@ -16,8 +17,17 @@ function formatInstant(instant: Date): string {
   return instant.toISOString().replace(/\.\d+Z$/, 'Z');
 }
 
-function pickDatedRate({ valueDate, vesPerUnit }: DatedRate): DatedRate {
-  return { valueDate, vesPerUnit };
+function getSourceLabel(row: OfficialRateRow): string {
+  return row.origin === 'manual' ? MANUAL_SOURCE : SOURCE_LABELS.bcv;
+}
+
+function buildAdjacentRate(row: OfficialRateRow, currentSource: string): DatedRate {
+  const source = getSourceLabel(row);
+  return {
+    valueDate: row.valueDate,
+    vesPerUnit: row.vesPerUnit,
+    source: source === currentSource ? undefined : source,
+  };
 }
 
 async function loadOfficialRates({ pool, clock }: Dependencies): Promise<Rate[]> {
@@ -26,22 +36,24 @@ async function loadOfficialRates({ pool, clock }: Dependencies): Promise<Rate[]>
     selectOfficialRatesAround(pool, today, today),
     selectSourceStatuses(pool, ['bcv']),
   ]);
-  if (!status?.lastSuccessAt) return [];
-  const fetchedAt = formatInstant(status.lastSuccessAt);
 
   return OFFICIAL_RATE_CODES.flatMap((code) => {
     const inForce = selectRateInForce(
       rows.filter((row) => row.code === code),
       today
     );
-    if (!inForce) return [];
+    const fetchedAt = inForce?.current.enteredAt ?? status?.lastSuccessAt;
+    if (!inForce || !fetchedAt) return [];
+    const { current, previous, next } = inForce;
+    const source = getSourceLabel(current);
     return {
       code,
-      ...pickDatedRate(inForce.current),
-      source: SOURCE_LABELS.bcv,
-      fetchedAt,
-      previous: inForce.previous && pickDatedRate(inForce.previous),
-      next: inForce.next && pickDatedRate(inForce.next),
+      valueDate: current.valueDate,
+      vesPerUnit: current.vesPerUnit,
+      source,
+      fetchedAt: formatInstant(fetchedAt),
+      previous: previous && buildAdjacentRate(previous, source),
+      next: next && buildAdjacentRate(next, source),
     };
   });
 }

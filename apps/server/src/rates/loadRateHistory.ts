@@ -14,20 +14,18 @@ import { getMidpoint } from './p2p/quote';
 import { selectOfficialRatesAround, type OfficialRateRow } from './queries/officialRates';
 import { selectLastP2pQuotePerDay } from './queries/p2pSamples';
 
-/** Returns the value in force on each date, or null for a date outside the stored value dates. */
-function listOfficialValues(
+/** Returns the row in force on each date, or null for a date outside the stored value dates. */
+function listRowsInForce(
   rows: OfficialRateRow[],
   code: OfficialRateCode,
   dates: CalendarDate[]
-): (string | null)[] {
+): (OfficialRateRow | null)[] {
   const entries = rows.filter((row) => row.code === code);
   return dates.map((date) => {
     const inForce = selectRateInForce(entries, date);
     if (!inForce) return null;
-    const { valueDate, vesPerUnit } = inForce.current;
-    return isValueDateConfirmed(valueDate, inForce.previous !== undefined, date)
-      ? vesPerUnit
-      : null;
+    const { current, previous } = inForce;
+    return isValueDateConfirmed(current.valueDate, previous !== undefined, date) ? current : null;
   });
 }
 
@@ -44,21 +42,22 @@ export async function loadRateHistory(
   ]);
 
   const quotesByDate = new Map(dailyQuotes.map((quote) => [quote.date, quote]));
-  const usdValues = listOfficialValues(officialRows, 'USD_OFF', dates);
-  const eurValues = listOfficialValues(officialRows, 'EUR', dates);
-  const copValues = listOfficialValues(officialRows, 'COP', dates);
-  const clpValues = listOfficialValues(officialRows, 'CLP', dates);
+  const usdRows = listRowsInForce(officialRows, 'USD_OFF', dates);
+  const eurRows = listRowsInForce(officialRows, 'EUR', dates);
+  const copRows = listRowsInForce(officialRows, 'COP', dates);
+  const clpRows = listRowsInForce(officialRows, 'CLP', dates);
 
   const points = dates.map((date, index) => {
     const quote = quotesByDate.get(date);
     return {
       date,
-      officialVes: usdValues[index] ?? null,
+      officialVes: usdRows[index]?.vesPerUnit ?? null,
       p2pVes: quote ? getMidpoint(quote) : null,
-      eurVes: eurValues[index] ?? null,
-      copVes: copValues[index] ?? null,
-      clpVes: clpValues[index] ?? null,
+      eurVes: eurRows[index]?.vesPerUnit ?? null,
+      copVes: copRows[index]?.vesPerUnit ?? null,
+      clpVes: clpRows[index]?.vesPerUnit ?? null,
       usdtVes: quote?.bid ?? null,
+      isManual: usdRows[index]?.origin === 'manual' || undefined,
     };
   });
   return points.filter((point) => Object.values(HISTORY_FIELDS).some((field) => point[field]));

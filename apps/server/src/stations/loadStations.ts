@@ -7,6 +7,7 @@ import {
   type Station,
   type StationDetail,
 } from '@morocota/core';
+import { applyBulletins } from '../bulletins/applyBulletins';
 import type { Queryable } from '../database/pool';
 import { createNotFoundError } from '../http/HttpError';
 import { selectActiveClosures, type ClosureRecord } from './queries/closureReports';
@@ -66,11 +67,12 @@ async function addLiveState(
   now: Date
 ): Promise<StationDetail[]> {
   const stationIds = records.map((record) => record.id);
-  const [votes, closures] = await Promise.all([
+  const [stations, votes, closures] = await Promise.all([
+    applyBulletins(client, records, now),
     selectLatestVotes(client, stationIds, getQueueCutoff(now)).then(groupByStationId),
     selectActiveClosures(client, stationIds, now).then(groupByStationId),
   ]);
-  return records.map((record) =>
+  return stations.map((record) =>
     buildStationDetail(
       record,
       votes.get(record.id) ?? [],

@@ -24,3 +24,20 @@ export async function lockUser(client: PoolClient, userId: string): Promise<bool
 export async function deleteUser(client: Queryable, userId: string): Promise<void> {
   await client.query('DELETE FROM users WHERE id = $1', [userId]);
 }
+
+export async function grantOperatorRole(client: Queryable, email: string): Promise<void> {
+  await client.query(
+    `INSERT INTO users (email, is_operator) VALUES ($1, true)
+     ON CONFLICT (email) DO UPDATE SET is_operator = true`,
+    [email]
+  );
+}
+
+/** Returns false when `email` is not an operator. */
+export async function revokeOperatorRole(client: Queryable, email: string): Promise<boolean> {
+  const { rowCount } = await client.query(
+    'UPDATE users SET is_operator = false WHERE email = $1 AND is_operator',
+    [email]
+  );
+  return rowCount === 1;
+}

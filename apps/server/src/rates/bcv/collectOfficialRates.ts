@@ -2,11 +2,15 @@ import { addDays, getCaracasDate, type CalendarDate } from '@morocota/core';
 import type { Queryable } from '../../database/pool';
 import { runTransaction } from '../../database/runTransaction';
 import type { Dependencies } from '../../dependencies';
-import { selectOfficialRatesAround, upsertOfficialRates } from '../queries/officialRates';
+import { buildOfficialRows } from '../buildOfficialRows';
+import {
+  selectOfficialRatesAround,
+  upsertOfficialRates,
+  type OfficialRateRow,
+} from '../queries/officialRates';
 import { upsertSourceSuccess } from '../queries/sourceStatuses';
 import { reportSourceFailure } from '../reportSourceFailure';
 import { downloadWorkbooks, type DownloadFile } from './downloadWorkbooks';
-import { buildPageRows, hasMatchingSheet } from './pageRows';
 import { BCV_PAGE_PATH, parsePageRates, parseWorkbookPaths, type PageRates } from './parsePage';
 
 // A mistyped future value date would otherwise be served as the next rate until that date.
@@ -27,11 +31,20 @@ function tryParsePage(
   return null;
 }
 
+/** True when `rows` has a workbook sheet for the page's value date, with the page's values. */
+function hasMatchingSheet(rows: OfficialRateRow[], page: PageRates): boolean {
+  const sheetRows = rows.filter(
+    (row) => row.origin === 'workbook' && row.valueDate === page.valueDate
+  );
+  const values = Object.fromEntries(sheetRows.map((row) => [row.code, row.vesPerUnit]));
+  return values.USD_OFF === page.usdVes && values.EUR === page.eurVes;
+}
+
 /** The page is updated before the workbook, so it takes precedence for its own value date. */
 async function storePageRates(client: Queryable, page: PageRates): Promise<void> {
   const storedRows = await selectOfficialRatesAround(client, page.valueDate, page.valueDate);
   if (hasMatchingSheet(storedRows, page)) return;
-  await upsertOfficialRates(client, buildPageRows(page, storedRows));
+  await upsertOfficialRates(client, buildOfficialRows(page, storedRows));
 }
 
 async function updateOfficialRates(

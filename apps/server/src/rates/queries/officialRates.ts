@@ -8,7 +8,9 @@ import type { Queryable } from '../../database/pool';
 
 export interface OfficialRateRow extends DatedRate {
   code: OfficialRateCode;
-  origin: 'page' | 'workbook' | 'derived';
+  origin: 'page' | 'workbook' | 'derived' | 'manual';
+  /** Set for a manual rate only. */
+  enteredAt?: Date | null;
 }
 
 export interface DateRange {
@@ -16,17 +18,18 @@ export interface DateRange {
   lastDate: CalendarDate;
 }
 
-/** `rows` must not contain a code and value date twice. */
+/** `rows` must not repeat a code and value date. A manual row never replaces one from BCV. */
 export async function upsertOfficialRates(
   client: Queryable,
   rows: OfficialRateRow[]
 ): Promise<void> {
   await client.query(
-    `INSERT INTO official_rates (code, value_date, ves_per_unit, origin)
-     SELECT code, "valueDate", "vesPerUnit", origin
-     FROM json_to_recordset($1) AS input (code text, "valueDate" date, "vesPerUnit" numeric, origin text)
-     ON CONFLICT (code, value_date)
-     DO UPDATE SET ves_per_unit = excluded.ves_per_unit, origin = excluded.origin`,
+    `INSERT INTO official_rates (code, value_date, ves_per_unit, origin, entered_at)
+     SELECT * FROM json_to_recordset($1) AS input (
+       code text, "valueDate" date, "vesPerUnit" numeric, origin text, "enteredAt" timestamptz)
+     ON CONFLICT (code, value_date) DO UPDATE SET
+       ves_per_unit = excluded.ves_per_unit, origin = excluded.origin, entered_at = excluded.entered_at
+     WHERE excluded.origin <> 'manual' OR official_rates.origin = 'manual'`,
     [JSON.stringify(rows)]
   );
 }
@@ -38,7 +41,8 @@ export async function selectOfficialRatesAround(
   lastDate: CalendarDate
 ): Promise<OfficialRateRow[]> {
   const { rows } = await client.query<OfficialRateRow>(
-    `SELECT rate.code, value_date AS "valueDate", ves_per_unit AS "vesPerUnit", origin
+    `SELECT rate.code, value_date AS "valueDate", ves_per_unit AS "vesPerUnit", origin,
+            entered_at AS "enteredAt"
      FROM unnest($3::text[]) AS requested (code)
      CROSS JOIN LATERAL (
        (SELECT * FROM official_rates WHERE code = requested.code AND value_date < $1
