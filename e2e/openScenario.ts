@@ -1,4 +1,5 @@
 import type { Browser, Page } from 'playwright-core';
+import { TEST_LOGINS } from '../apps/server/dev/seed/testLogins';
 import type { Scenario } from './scenario';
 import type { DevEnvironment } from './startDevEnvironment';
 
@@ -29,6 +30,9 @@ export async function openScenario(
     name,
     value: typeof value === 'string' ? value : JSON.stringify({ version: 1, value }),
   }));
+
+  if (scenario.account)
+    localStorage.push({ name: 'token', value: TEST_LOGINS[scenario.account].token });
 
   const page = await browser.newPage({
     viewport: { width, height },

@@ -1,4 +1,11 @@
 import { readFile } from 'node:fs/promises';
+import {
+  CLUSTER_COLOR,
+  getClusterLabel,
+  MARKER_OUTLINE_COLOR,
+  MARKER_SIZE,
+  STATUS_MARKER_STYLES,
+} from '../apps/mobile/src/shared/map/markerStyles';
 import palette from '../apps/mobile/src/shared/theme/palette.json';
 import { launchChromium } from './launchChromium';
 
@@ -29,6 +36,31 @@ const images: IconImage[] = [
   { fileName: 'notification-icon.png', size: 96, svg, scale: 1, css: MONOCHROME_CSS },
   { fileName: 'coin.png', size: 512, svg, scale: 1 },
 ];
+
+function addMarker(name: string, color: string, content: string): void {
+  const circle = `<circle cx="18" cy="18" r="17" fill="${color}" stroke="${MARKER_OUTLINE_COLOR}" stroke-width="2" />`;
+  images.push({
+    fileName: `markers/${name}.png`,
+    size: MARKER_SIZE * 3,
+    svg: `<svg viewBox="0 0 36 36">${circle}${content}</svg>`,
+    scale: 1,
+  });
+}
+
+for (const [status, { color, glyphPath }] of Object.entries(STATUS_MARKER_STYLES)) {
+  addMarker(
+    status,
+    color,
+    `<path d="${glyphPath}" fill="none" stroke="${MARKER_OUTLINE_COLOR}" stroke-width="3" stroke-linecap="round" stroke-linejoin="round" />`
+  );
+}
+for (const label of new Set(Array.from({ length: 99 }, (_, index) => getClusterLabel(index + 2)))) {
+  addMarker(
+    `cluster_${parseInt(label, 10)}`,
+    CLUSTER_COLOR,
+    `<text x="18" y="22.5" text-anchor="middle" style="font: bold 13px Roboto, sans-serif" fill="${MARKER_OUTLINE_COLOR}">${label}</text>`
+  );
+}
 
 const browser = await launchChromium();
 const page = await browser.newPage();

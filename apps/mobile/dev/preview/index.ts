@@ -1,6 +1,7 @@
 import '../../global.css';
 import { registerRootComponent } from 'expo';
 import { createRootComponent } from '~/createRootComponent';
+import { GridMap } from '~/shared/map';
 import { createFakeLocation } from '../../test/fakes/createFakeLocation';
 import { createDevelopmentConfig } from '../createDevelopmentConfig';
 import { browserTokenStorage } from './browserTokenStorage';
@@ -10,6 +11,7 @@ registerRootComponent(
   createRootComponent({
     config: createDevelopmentConfig(window.location.hostname),
     tokenStorage: browserTokenStorage,
+    MapView: GridMap,
     location: createFakeLocation(readLocationParameters(window.location.search)),
   })
 );

@@ -1,5 +1,6 @@
 import type { BuildConfig, Services } from '~/shared/services';
 import { deviceLocation } from './deviceLocation';
+import { selectMapView } from './map/selectMapView';
 import { secureTokenStorage } from './secureTokenStorage';
 
 export function createDeviceServices(config: BuildConfig): Services {
@@ -7,5 +8,6 @@ export function createDeviceServices(config: BuildConfig): Services {
     config,
     tokenStorage: secureTokenStorage,
     location: deviceLocation,
+    MapView: selectMapView(),
   };
 }

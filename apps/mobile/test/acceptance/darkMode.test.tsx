@@ -1,11 +1,12 @@
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
-import { pressControls, renderApp, runFixture, setUpApp } from '../support';
+import { layOutMap, pressControls, renderApp, runFixture, setUpApp } from '../support';
 
 setUpApp();
 
 async function openInDarkTheme(url: string) {
   await runFixture('storeExampleRates');
+  await runFixture('storeStation');
   await renderApp({ url: '/settings', settings: { theme: 'light' } });
   await pressControls('Tema', 'Oscuro', 'Atrás');
   await act(async () => router.navigate(url));
@@ -17,15 +18,31 @@ it('styles a screen light in the light theme', async () => {
   expect(screen.getByTestId('screen')).toHaveStyle({ backgroundColor: '#ffffff' });
 });
 
-it.each(['/', '/calculator', '/gap', '/settings'])(
-  'styles %s dark after the dark theme is chosen',
-  async (url) => {
-    await openInDarkTheme(url);
+it.each([
+  '/',
+  '/calculator',
+  '/gap',
+  '/settings',
+  '/fuel',
+  '/plate-schedule',
+  '/map',
+  '/station/1',
+  '/station/1/report',
+  '/sign-in',
+])('styles %s dark after the dark theme is chosen', async (url) => {
+  await openInDarkTheme(url);
 
-    expect(screen.getByTestId('screen')).toHaveStyle({ backgroundColor: '#111214' });
-    expect(screen.getAllByRole('heading')[0]).toHaveStyle({ color: '#f3f5f6' });
-  }
-);
+  expect(screen.getByTestId('screen')).toHaveStyle({ backgroundColor: '#111214' });
+  expect(screen.getAllByRole('heading')[0]).toHaveStyle({ color: '#f3f5f6' });
+});
+
+it('styles the map dark after the dark theme is chosen', async () => {
+  await openInDarkTheme('/map');
+
+  await layOutMap();
+
+  expect(screen.getByTestId('grid-map')).toHaveStyle({ backgroundColor: '#1E2023' });
+});
 
 it('styles a bottom sheet dark after the dark theme is chosen', async () => {
   await openInDarkTheme('/sheet/rate?code=EUR');

@@ -49,3 +49,10 @@ export async function expectLabel(label: Name) {
 export function expectClipboard(text: string) {
   return waitFor(async () => expect(await getStringAsync()).toBe(text));
 }
+
+/** Jest computes no layout, so the map gets its size from this event. */
+export async function layOutMap() {
+  fireEvent(await screen.findByTestId('map-area'), 'layout', {
+    nativeEvent: { layout: { width: 390, height: 600 } },
+  });
+}

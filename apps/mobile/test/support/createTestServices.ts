@@ -1,3 +1,4 @@
+import { GridMap } from '~/shared/map';
 import type { Services } from '~/shared/services';
 import { createFakeLocation } from '../fakes/createFakeLocation';
 import { network } from './network';
@@ -11,6 +12,7 @@ export function createTestServices(initialToken: string | null = null): Services
       writeToken: async (token) => void (storedToken = token),
       deleteToken: async () => void (storedToken = null),
     },
+    MapView: GridMap,
     location: createFakeLocation({ permission: 'undetermined' }),
   };
 }

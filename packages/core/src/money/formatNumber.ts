@@ -1,6 +1,7 @@
 import { NUMBER_SEPARATORS, type Language } from '../locale';
 import { getCurrencySymbol, roundAmount, type Currency } from './currency';
 import { Decimal } from './decimal';
+import type { ParseAmountOptions } from './parseAmount';
 
 // These functions avoid Intl, whose output under Hermes varies by phone.
 
@@ -37,4 +38,14 @@ export function formatShortRate(rate: string, language: Language): string {
 
 export function formatPercent(percent: string, language: Language): string {
   return formatDecimal(percent, language) + (language === 'es' ? ' %' : '%');
+}
+
+/** Formats an amount for a text field, so that `parseAmount` with the same options reads it back. */
+export function formatAmountInput(
+  amount: string,
+  language: Language,
+  { isMeasurement }: ParseAmountOptions = {}
+): string {
+  if (isMeasurement) return formatUngroupedDecimal(amount, language);
+  return formatDecimal(amount.replace(/\.\d$/, '$&0'), language);
 }

@@ -20,9 +20,11 @@ export interface RegionFeatures {
   /** Display order. */
   rateCodes: RateCode[];
   defaultSourceCurrency: Currency;
+  /** The currencies in which fuel and shopping totals are shown. */
+  totalCurrencies: Currency[];
   hasFuelTools: boolean;
   hasPagoMovil: boolean;
-  /** Peso quotes on Home, peso pairs and the 000 key in the calculator, and COP totals. */
+  /** Peso quotes on Home, and peso pairs and the 000 key in the calculator. */
   hasPesoTools: boolean;
 }
 
@@ -49,6 +51,7 @@ export function getRegionFeatures({
     currencies: moveToFront<Currency>(CURRENCIES, localCurrency),
     rateCodes: moveToFront<RateCode>(RATE_CODES, localCurrency),
     defaultSourceCurrency: localCurrency ?? 'USD',
+    totalCurrencies: region === 'border' ? ['VES', 'USD', 'COP'] : ['VES', 'USD'],
     hasFuelTools: region !== 'intl',
     hasPagoMovil: region !== 'intl' || isPagoMovilShownAbroad,
     hasPesoTools: region === 'border',

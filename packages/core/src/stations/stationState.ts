@@ -21,14 +21,14 @@ export function resolveStatus(
   return { status: isClosed ? 'closed_temp' : baseStatus, baseStatus };
 }
 
-/** Removes from a cached station whatever has expired by `now`. */
+/** Removes whatever has expired by `now`. Returns the same object when nothing has. */
 export function expireStation<Cached extends Station>(station: Cached, now: Date): Cached {
-  const hasRecentVote = isAfter(station.queue.lastVoteAt, getQueueCutoff(now));
-  return {
-    ...station,
-    ...resolveStatus(station, now),
-    queue: hasRecentVote ? station.queue : EMPTY_QUEUE,
-  };
+  const { status, baseStatus } = resolveStatus(station, now);
+  const hasQueueExpired =
+    station.queue.votes > 0 && !isAfter(station.queue.lastVoteAt, getQueueCutoff(now));
+  if (!hasQueueExpired && status === station.status && baseStatus === station.baseStatus)
+    return station;
+  return { ...station, status, baseStatus, queue: hasQueueExpired ? EMPTY_QUEUE : station.queue };
 }
 
 export function expireStationDetail(station: StationDetail, now: Date): StationDetail {

@@ -2,4 +2,3 @@ export * from './ApiError';
 export * from './apiClient';
 export * from './QueryProvider';
 export { persistForSevenDays, persistUntilReplaced } from './queryPersisters';
-export * from './usePollingInterval';

@@ -16,7 +16,7 @@ export interface Formatters {
   formatShortWeekday(date: core.CalendarDate): string;
   /** "8 ene" */
   formatShortDate(date: core.CalendarDate): string;
-  /** "viernes 8" within six days of `today`, otherwise "8 ene 2027". */
+  /** "viernes 8" within a week of `today`, otherwise "8 ene 2027". */
   formatDate(date: core.CalendarDate, today: core.CalendarDate): string;
   /** "hoy, 5:40 a. m." */
   formatInstant(instant: string, today: core.CalendarDate): string;
@@ -40,7 +40,7 @@ function createFormatters(language: core.Language): Formatters {
   }
 
   function formatDate(date: core.CalendarDate, today: core.CalendarDate): string {
-    return Math.abs(core.countDaysBetween(today, date)) < 7
+    return Math.abs(core.countDaysBetween(today, date)) <= 7
       ? `${getWeekdayName(date)} ${new Date(date).getUTCDate()}`
       : `${formatShortDate(date)} ${new Date(date).getUTCFullYear()}`;
   }

@@ -1,5 +1,6 @@
-import { createContext } from 'react';
+import { createContext, type ComponentType } from 'react';
 import { useRequiredContext } from '../lib/useRequiredContext';
+import type { MapViewProps } from '../map';
 import type { BuildConfig } from './buildConfig';
 import type { LocationService } from './location';
 import type { TokenStorage } from './tokenStorage';
@@ -9,6 +10,7 @@ export interface Services {
   config: BuildConfig;
   tokenStorage: TokenStorage;
   location: LocationService;
+  MapView: ComponentType<MapViewProps>;
 }
 
 export const ServicesContext = createContext<Services | null>(null);

@@ -32,6 +32,10 @@ export function createSessionStore(tokenStorage: TokenStorage): SessionStore {
 
 export const SessionContext = createContext<SessionStore | null>(null);
 
+export function useSessionStore(): SessionStore {
+  return useRequiredContext(SessionContext, 'SessionContext');
+}
+
 export function useSession(): Session {
-  return useStore(useRequiredContext(SessionContext, 'SessionContext'));
+  return useStore(useSessionStore());
 }

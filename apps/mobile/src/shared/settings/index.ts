@@ -17,6 +17,7 @@ const settingsSchema = z.object({
   haptics: z.boolean().default(true),
   plateDigit: z.int().min(0).max(9).nullable().default(null),
   municipalityCode: z.string().nullable().default(null),
+  isStationListPreferred: z.boolean().default(false),
   gapAlertPct: positiveDecimalSchema.nullable().default(null),
   isNewRateAlertEnabled: z.boolean().default(false),
   isPlateReminderEnabled: z.boolean().default(false),

@@ -1,5 +1,7 @@
 import { calculatorStore } from '~/entity/calculator';
+import { nearestMunicipalityStore } from '~/entity/municipality';
 import { customRateStore, rateStore } from '~/entity/rate';
+import { favoriteStationStore } from '~/entity/station';
 import { clockReadingStore } from '~/shared/clock';
 import { locatedAreaStore } from '~/shared/location';
 import { settingsStore } from '~/shared/settings';
@@ -13,6 +15,8 @@ export const PERSISTED_STORES: StoreControls[] = [
   rateStore,
   customRateStore,
   calculatorStore,
+  nearestMunicipalityStore,
+  favoriteStationStore,
 ];
 
 export async function hydrateStores(): Promise<void> {

@@ -1,9 +1,11 @@
 import { Stack, type NativeStackNavigationOptions } from 'expo-router';
 import type { ReactNode } from 'react';
+import { useRegionFeatures } from '~/shared/location';
 import { usePalette } from '~/shared/theme';
 
 export function RootStack(): ReactNode {
   const colors = usePalette();
+  const { hasFuelTools } = useRegionFeatures();
 
   function buildSheetOptions(heightFraction: number): NativeStackNavigationOptions {
     return {
@@ -17,6 +19,12 @@ export function RootStack(): ReactNode {
   return (
     <Stack screenOptions={{ headerShown: false }}>
       <Stack.Screen name="(tabs)" />
+      <Stack.Protected guard={hasFuelTools}>
+        <Stack.Screen name="map" />
+        <Stack.Screen name="plate-schedule" />
+        <Stack.Screen name="station/[id]/index" />
+        <Stack.Screen name="station/[id]/report" />
+      </Stack.Protected>
       <Stack.Screen name="sheet/options" options={buildSheetOptions(0.6)} />
       <Stack.Screen name="sheet/search" options={buildSheetOptions(0.88)} />
       <Stack.Screen name="sheet/rate" options={buildSheetOptions(0.85)} />

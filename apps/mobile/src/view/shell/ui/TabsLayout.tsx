@@ -2,6 +2,7 @@ import { Tabs } from 'expo-router/js-tabs';
 import type { ComponentProps, ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTranslation } from '~/shared/i18n';
+import { useRegionFeatures } from '~/shared/location';
 import { usePalette } from '~/shared/theme';
 import { Icon, playHaptic } from '~/shared/ui';
 
@@ -27,6 +28,7 @@ function buildTabOptions(
 export function TabsLayout(): ReactNode {
   const { t } = useTranslation();
   const colors = usePalette();
+  const { hasFuelTools } = useRegionFeatures();
   const insets = useSafeAreaInsets();
 
   return (
@@ -45,6 +47,9 @@ export function TabsLayout(): ReactNode {
         name="calculator"
         options={buildTabOptions(t('common.tabs.calculator'), 'calculator')}
       />
+      <Tabs.Protected guard={hasFuelTools}>
+        <Tabs.Screen name="fuel" options={buildTabOptions(t('common.tabs.fuel'), 'car')} />
+      </Tabs.Protected>
     </Tabs>
   );
 }

@@ -1,0 +1,2 @@
+export { ErrorBoundary } from '~/shared/ui';
+export { FuelPage as default } from '~/view/fuel';

@@ -1,0 +1,2 @@
+export { ErrorBoundary } from '~/shared/ui';
+export { StationMapPage as default } from '~/view/station-map';

@@ -1,0 +1,2 @@
+export { ErrorBoundary } from '~/shared/ui';
+export { StationPage as default } from '~/view/station';

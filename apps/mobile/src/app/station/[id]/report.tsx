@@ -1,0 +1,2 @@
+export { ErrorBoundary } from '~/shared/ui';
+export { ReportClosurePage as default } from '~/view/station';

@@ -1,0 +1,3 @@
+export { buildMunicipalityOptions, formatMunicipality } from './model/municipalityOptions';
+export { useMunicipalitiesQuery, useMunicipality } from './model/useMunicipalitiesQuery';
+export { nearestMunicipalityStore, useHomeMunicipalityCode } from './model/useHomeMunicipalityCode';

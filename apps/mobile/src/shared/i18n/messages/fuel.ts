@@ -1,0 +1,36 @@
+import { defineMessages } from '../defineMessages';
+
+export const fuel = defineMessages({
+  es: {
+    type: 'Combustible',
+    names: { gasoline: 'Gasolina', diesel: 'Diésel', super_premium: 'Súper Premium' },
+    shortNames: { gasoline: 'Gasolina', diesel: 'Diésel', super_premium: 'Súper' },
+    litres: 'Litros',
+    amountIn: 'Monto en {{currency}}',
+    price: 'USD por litro',
+    unit: 'Calcular por',
+    outOfRange: 'Deben ser entre {{min}} y {{max}} litros',
+    favorites: 'Favoritas',
+    nearby: 'Cerca de ti',
+    stations: 'Estaciones',
+    openMap: 'Ver mapa',
+    locationHelp: 'Con tu ubicación te mostramos las estaciones más cercanas.',
+    useLocation: 'Usar mi ubicación',
+  },
+  en: {
+    type: 'Fuel',
+    names: { gasoline: 'Gasoline', diesel: 'Diesel', super_premium: 'Super Premium' },
+    shortNames: { gasoline: 'Gasoline', diesel: 'Diesel', super_premium: 'Super' },
+    litres: 'Litres',
+    amountIn: 'Amount in {{currency}}',
+    price: 'USD per litre',
+    unit: 'Calculate by',
+    outOfRange: 'It must be between {{min}} and {{max}} litres',
+    favorites: 'Favourites',
+    nearby: 'Near you',
+    stations: 'Stations',
+    openMap: 'See map',
+    locationHelp: 'With your location we can show the nearest stations.',
+    useLocation: 'Use my location',
+  },
+});

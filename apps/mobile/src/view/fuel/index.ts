@@ -1,0 +1,1 @@
+export { FuelPage } from './ui/FuelPage';

@@ -1,0 +1,1 @@
+export { PlateSchedulePage } from './ui/PlateSchedulePage';

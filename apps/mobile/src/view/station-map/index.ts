@@ -1,0 +1,1 @@
+export { StationMapPage } from './ui/StationMapPage';

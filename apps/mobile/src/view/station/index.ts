@@ -1,0 +1,2 @@
+export { StationPage } from './ui/StationPage';
+export { ReportClosurePage } from './ui/ReportClosurePage';

@@ -1,0 +1,1 @@
+export { FuelCalculator } from './ui/FuelCalculator';

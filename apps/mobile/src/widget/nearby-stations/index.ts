@@ -1,0 +1,1 @@
+export { NearbyStations } from './ui/NearbyStations';

@@ -1,0 +1,1 @@
+export { StationMap } from './ui/StationMap';
