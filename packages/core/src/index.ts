@@ -1,5 +1,6 @@
 export * from './api';
 export * from './account';
+export * from './backup';
 export * from './calculator';
 export * from './config';
 export * from './fuel';
@@ -7,7 +8,9 @@ export * from './inbox';
 export * from './locale';
 export * from './money';
 export * from './operator';
+export * from './payments';
 export * from './rates';
 export * from './region';
+export * from './shopping';
 export * from './stations';
 export * from './time';

@@ -3,6 +3,11 @@ import { Decimal, type DecimalValue } from './decimal';
 export const CURRENCIES = ['VES', 'USD', 'EUR', 'COP', 'CLP', 'USDT'] as const;
 export type Currency = (typeof CURRENCIES)[number];
 
+export interface Money {
+  amount: string;
+  currency: Currency;
+}
+
 export const FRACTION_DIGITS: Record<Currency, number> = {
   VES: 2,
   USD: 2,

@@ -2,3 +2,4 @@ export * from './currency';
 export * from './decimal';
 export * from './formatNumber';
 export * from './parseAmount';
+export * from './amountTextSchema';

@@ -8,3 +8,4 @@ export * from './marketRate';
 export * from './resolveRates';
 export * from './schemas';
 export * from './valueDate';
+export * from './sumMoney';

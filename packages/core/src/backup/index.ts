@@ -1,0 +1,2 @@
+export * from './mergeUserData';
+export * from './parseBackup';

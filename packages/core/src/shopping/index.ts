@@ -1,0 +1,4 @@
+export * from './barcode';
+export * from './itemForm';
+export * from './shoppingList';
+export * from './shoppingTotals';
