@@ -5,6 +5,8 @@ import { GridMap } from '~/shared/map';
 import { createFakeLocation } from '../../test/fakes/createFakeLocation';
 import { createDevelopmentConfig } from '../createDevelopmentConfig';
 import { browserTokenStorage } from './browserTokenStorage';
+import { fakeScanner } from './fakeScanner';
+import { fakeSharing } from './fakeSharing';
 import { readLocationParameters } from './readLocationParameters';
 
 registerRootComponent(
@@ -12,6 +14,8 @@ registerRootComponent(
     config: createDevelopmentConfig(window.location.hostname),
     tokenStorage: browserTokenStorage,
     MapView: GridMap,
+    scanner: fakeScanner,
+    sharing: fakeSharing,
     location: createFakeLocation(readLocationParameters(window.location.search)),
   })
 );

@@ -29,6 +29,14 @@ it.each([
   '/station/1',
   '/station/1/report',
   '/sign-in',
+  '/payments',
+  '/profile/edit',
+  '/profile/1',
+  '/charge',
+  '/shopping',
+  '/item',
+  '/budget',
+  '/scanner',
 ])('styles %s dark after the dark theme is chosen', async (url) => {
   await openInDarkTheme(url);
 

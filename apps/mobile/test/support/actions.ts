@@ -7,11 +7,12 @@ type Name = string | RegExp;
 const CONTROL_ROLES = /^(button|radio|checkbox|switch|tab)$/;
 const KEY_NAMES = { ',': 'Coma decimal', '+': 'Sumar', '-': 'Restar', '*': 'Multiplicar' };
 
-/** Waits for each control in turn, by its accessible name, and presses it. */
-export async function pressControls(...names: Name[]) {
-  for (const name of names) {
-    const control = await screen.findByRole(CONTROL_ROLES, { name, disabled: false });
-    await act(async () => fireEvent.press(control));
+/** Waits for each control in turn, by its accessible name or by role and name, and presses it. */
+export async function pressControls(...targets: (Name | [role: string, name: Name])[]) {
+  for (const target of targets) {
+    const [role, name] = Array.isArray(target) ? target : [CONTROL_ROLES, target];
+    const control = await screen.findByRole(role, { name, disabled: false });
+    await act(async () => void fireEvent.press(control));
   }
 }
 

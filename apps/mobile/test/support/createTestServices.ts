@@ -1,3 +1,5 @@
+import { createElement } from 'react';
+import { View } from 'react-native';
 import { GridMap } from '~/shared/map';
 import type { Services } from '~/shared/services';
 import { createFakeLocation } from '../fakes/createFakeLocation';
@@ -13,6 +15,11 @@ export function createTestServices(initialToken: string | null = null): Services
       deleteToken: async () => void (storedToken = null),
     },
     MapView: GridMap,
+    scanner: {
+      requestPermission: jest.fn(async () => true),
+      ScannerView: (props) => createElement(View, { ...props, testID: 'camera' }),
+    },
+    sharing: { shareText: jest.fn(), shareJsonFile: jest.fn(), pickTextFile: jest.fn() },
     location: createFakeLocation({ permission: 'undetermined' }),
   };
 }

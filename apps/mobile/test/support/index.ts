@@ -5,3 +5,4 @@ export * from './setUpApp';
 export * from './setUpServer';
 export * from './time';
 export * from './queryTimers';
+export * from './storage';

@@ -3,6 +3,8 @@ import { useRequiredContext } from '../lib/useRequiredContext';
 import type { MapViewProps } from '../map';
 import type { BuildConfig } from './buildConfig';
 import type { LocationService } from './location';
+import type { Scanner } from './scanner';
+import type { Sharing } from './sharing';
 import type { TokenStorage } from './tokenStorage';
 
 /** What an entry point passes to the app: device adapters on a phone, and fakes elsewhere. */
@@ -10,6 +12,8 @@ export interface Services {
   config: BuildConfig;
   tokenStorage: TokenStorage;
   location: LocationService;
+  scanner: Scanner;
+  sharing: Sharing;
   MapView: ComponentType<MapViewProps>;
 }
 

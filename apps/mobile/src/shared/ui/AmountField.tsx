@@ -22,9 +22,7 @@ export function AmountField({
   const [isFocused, setIsFocused] = useState(false);
   const result = parseAmount(value, language, parseOptions);
   const parseError =
-    isFocused || result.isValid || result.error === 'empty'
-      ? undefined
-      : t(`common.amountErrors.${result.error}`);
+    isFocused || result.isValid || result.error === 'empty' ? undefined : t(`form.${result.error}`);
 
   function handleBlur(): void {
     setIsFocused(false);

@@ -7,7 +7,7 @@ interface CurrencyChipProps<Value> {
   title: string;
   currencies: readonly Value[];
   value: Value;
-  onChange(currency: Value): void;
+  onChange(currency: NoInfer<Value>): void;
 }
 
 export function CurrencyChip<Value extends Currency>({

@@ -13,7 +13,7 @@ interface EmptyStateProps {
 
 export function EmptyState({ icon, title, message, action }: EmptyStateProps): ReactNode {
   return (
-    <View className="grow items-center justify-center gap-2 px-2 py-8">
+    <View className="grow items-center justify-center gap-2 px-5 py-8">
       <View className="mb-2 h-16 w-16 items-center justify-center rounded-full bg-control">
         <Icon name={icon} tone="content-secondary" size={30} />
       </View>

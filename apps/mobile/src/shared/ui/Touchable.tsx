@@ -1,8 +1,9 @@
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { Pressable, type PressableProps } from 'react-native';
 import { playHaptic } from './playHaptic';
 
 export interface TouchableProps extends Omit<PressableProps, 'onPress'> {
+  /** If it returns a promise, further presses are ignored until that settles. */
   onPress(): unknown;
 }
 
@@ -13,9 +14,17 @@ export function Touchable({
   role = 'button',
   ...props
 }: TouchableProps): ReactNode {
-  function handlePress(): void {
+  const isHandlingPress = useRef(false);
+
+  async function handlePress(): Promise<void> {
+    if (isHandlingPress.current) return;
+    isHandlingPress.current = true;
     playHaptic();
-    onPress();
+    try {
+      await onPress();
+    } finally {
+      isHandlingPress.current = false;
+    }
   }
 
   return (

@@ -9,7 +9,7 @@ export interface PickerRequest<Value> {
   title: string;
   options: Option<Value>[];
   value: Value | null;
-  onChange(value: Value): void;
+  onChange(value: NoInfer<Value>): void;
 }
 
 /** Holds the options for the picker route, because route parameters cannot carry a callback. */

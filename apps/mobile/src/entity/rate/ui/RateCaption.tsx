@@ -10,8 +10,9 @@ import { StaleBadge } from './StaleBadge';
 /** Names the rate behind a result, or explains why there is no result. */
 export function RateCaption({
   selection,
+  isCentered = false,
   ...pair
-}: CurrencyPair & { selection: RateSelection }): ReactNode {
+}: CurrencyPair & { selection: RateSelection; isCentered?: boolean }): ReactNode {
   const { t } = useTranslation();
   const description = useRateDescription(selection, pair);
 
@@ -24,7 +25,8 @@ export function RateCaption({
     return <Notice message={t(isOnlyP2pMissing ? 'rates.missingP2p' : 'rates.missingRate')} />;
   }
   return (
-    <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
+    <View
+      className={`flex-row flex-wrap items-center gap-x-2 gap-y-1 ${isCentered ? 'justify-center' : ''}`}>
       <AppText variant="caption" className="shrink">
         {description.text}
       </AppText>

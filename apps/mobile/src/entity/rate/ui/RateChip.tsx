@@ -1,25 +1,32 @@
-import { BASES } from '@morocota/core';
+import type { CurrencyPair } from '@morocota/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from '~/shared/i18n';
 import { PickerChip } from '~/shared/ui';
-import { getRateChoice, type RateChoice, type RateSelection } from '../model/rateSelection';
+import type { RateChoice, RateSelection } from '../model/rateSelection';
+import { useBasisOptions } from '../model/useBasisOptions';
 import { useCustomRateOptions } from '../model/useCustomRateOptions';
+
+export interface RateControlProps {
+  selection: RateSelection;
+  /** Omit it on a screen that converts between more than two currencies. */
+  pair?: CurrencyPair;
+  onChange(choice: RateChoice): void;
+}
 
 export function RateChip({
   selection,
+  pair,
   onChange,
-}: {
-  selection: RateSelection;
-  onChange(choice: RateChoice): void;
-}): ReactNode {
+  title,
+}: RateControlProps & { title?: string }): ReactNode {
   const { t } = useTranslation();
-  const basisOptions = BASES.map((basis) => ({ value: basis, label: t(`rates.bases.${basis}`) }));
+  const { basis, options } = useBasisOptions(selection.basis, pair);
   const customOptions = useCustomRateOptions(selection.customRates);
   return (
     <PickerChip
-      title={t('rates.rate')}
-      options={[...basisOptions, ...customOptions]}
-      value={getRateChoice(selection)}
+      title={title ?? t('rates.rate')}
+      options={[...options, ...customOptions]}
+      value={selection.customRate?.id ?? basis}
       onChange={onChange}
     />
   );

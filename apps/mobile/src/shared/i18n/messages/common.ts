@@ -31,14 +31,8 @@ export const common = defineMessages({
     discardTitle: '¿Salir sin guardar?',
     discardMessage: 'Vas a perder lo que escribiste.',
     discard: 'Salir sin guardar',
-    required: 'Falta este dato',
-    tooLong: 'Es demasiado largo',
-    amountErrors: {
-      empty: 'Escribe un monto',
-      invalid: 'Escribe solo el número, por ejemplo 1.234,56',
-      not_positive: 'El monto debe ser mayor que cero',
-      too_many_digits: 'Usa 12 dígitos como máximo',
-    },
+    deleteTitle: '¿Eliminar {{name}}?',
+    deleteMessage: 'Se borra de este teléfono y no se puede deshacer.',
     tabs: {
       home: 'Inicio',
       calculator: 'Calcular',
@@ -77,14 +71,8 @@ export const common = defineMessages({
     discardTitle: 'Leave without saving?',
     discardMessage: 'You will lose what you typed.',
     discard: 'Leave without saving',
-    required: 'This is required',
-    tooLong: 'This is too long',
-    amountErrors: {
-      empty: 'Enter an amount',
-      invalid: 'Enter just the number, for example 1,234.56',
-      not_positive: 'The amount must be more than zero',
-      too_many_digits: 'Use at most 12 digits',
-    },
+    deleteTitle: 'Delete {{name}}?',
+    deleteMessage: 'It is removed from this phone and cannot be undone.',
     tabs: {
       home: 'Home',
       calculator: 'Calculate',

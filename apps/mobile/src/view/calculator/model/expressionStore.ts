@@ -19,10 +19,6 @@ export async function pasteAmount(): Promise<void> {
   if (result.isValid) useExpressionStore.setState({ expression: result.amount });
   else
     showToast(
-      i18n.t(
-        result.error === 'empty'
-          ? 'calculator.nothingToPaste'
-          : `common.amountErrors.${result.error}`
-      )
+      i18n.t(result.error === 'empty' ? 'calculator.nothingToPaste' : `form.${result.error}`)
     );
 }

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { calculatorStore, updateCalculator, useCalculatorPair } from '~/entity/calculator';
+import { BasisToggle } from '~/entity/rate';
 import { useTranslation } from '~/shared/i18n';
 import { useRegionFeatures } from '~/shared/location';
 import { IconButton, Keypad, Screen } from '~/shared/ui';
 import { pressKey } from '../model/expressionStore';
 import { useCalculatorRates } from '../model/useCalculatorRates';
-import { BasisToggle } from './BasisToggle';
 import { ConversionPanel } from './ConversionPanel';
 import { PesoPairChips } from './PesoPairChips';
 import { RateDateChips } from './RateDateChips';
@@ -34,7 +34,11 @@ export function CalculatorPage(): ReactNode {
       {dateChoice !== 'current' && selection.valueDate !== undefined && (
         <RateDateNotice date={selection.valueDate} />
       )}
-      <BasisToggle pair={pair} selection={selection} isCrossRateMode={isCrossRateMode} />
+      <BasisToggle
+        selection={selection}
+        pair={isCrossRateMode ? undefined : pair}
+        onChange={(rateChoice) => updateCalculator({ rateChoice })}
+      />
       <ConversionPanel pair={pair} isCrossRateMode={isCrossRateMode} {...calculatorRates}>
         {hasPesoTools && <PesoPairChips selectedPair={pair} />}
         <RateDateChips dateChoice={dateChoice} />

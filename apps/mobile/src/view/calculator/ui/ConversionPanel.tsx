@@ -5,9 +5,10 @@ import {
   roundAmount,
   type CurrencyPair,
 } from '@morocota/core';
+import { router } from 'expo-router';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
-import { RateCaption } from '~/entity/rate';
+import { getRateChoice, RateCaption } from '~/entity/rate';
 import { useTranslation } from '~/shared/i18n';
 import { copyAmount, TextButton } from '~/shared/ui';
 import { pasteAmount, useExpressionStore } from '../model/expressionStore';
@@ -25,6 +26,7 @@ export function ConversionPanel({
   pair,
   isCrossRateMode,
   selection,
+  dateChoice,
   children,
 }: ConversionPanelProps): ReactNode {
   const { t } = useTranslation();
@@ -35,6 +37,18 @@ export function ConversionPanel({
   const result =
     amount && rate ? roundAmount(applyExchangeRate(amount, rate), pair.targetCurrency) : null;
   const crossRateCaptionCurrency = pair.sourceCurrency === 'VES' ? 'USD' : 'VES';
+
+  function openCharge(): void {
+    router.navigate({
+      pathname: '/charge',
+      params: {
+        amount,
+        currency: pair.sourceCurrency,
+        rate: getRateChoice(selection),
+        valueDate: dateChoice,
+      },
+    });
+  }
 
   return (
     <View>
@@ -63,6 +77,9 @@ export function ConversionPanel({
             label={t('common.copy')}
             onPress={() => copyAmount(result)}
           />
+        )}
+        {amount !== null && dateChoice !== 'history' && (
+          <TextButton icon="wallet-outline" label={t('payments.charge')} onPress={openCharge} />
         )}
       </View>
       {children}

@@ -48,7 +48,7 @@ export function SourceRow({ pair, expression, input }: SourceRowProps): ReactNod
       )}
       {!input.isValid && hasOperator(expression) && (
         <AppText variant="caption" tone="danger" role="alert" className="text-right">
-          {t(`common.amountErrors.${input.error}`)}
+          {t(`form.${input.error}`)}
         </AppText>
       )}
     </View>

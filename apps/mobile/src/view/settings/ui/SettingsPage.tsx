@@ -3,6 +3,7 @@ import { useSettingPickers } from '~/entity/setting';
 import { useTranslation } from '~/shared/i18n';
 import { settingsStore, updateSettings, useSetting } from '~/shared/settings';
 import { PickerRow, RowGroup, Screen, StorageNotice, SwitchRow } from '~/shared/ui';
+import { BackupSection } from '~/widget/backup';
 import { AccountSection } from './AccountSection';
 import { RegionSection } from './RegionSection';
 
@@ -24,6 +25,7 @@ export function SettingsPage(): ReactNode {
           onChange={(haptics) => updateSettings({ haptics })}
         />
       </RowGroup>
+      <BackupSection />
       <AccountSection />
     </Screen>
   );

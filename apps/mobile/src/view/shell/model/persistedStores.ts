@@ -1,6 +1,8 @@
 import { calculatorStore } from '~/entity/calculator';
 import { nearestMunicipalityStore } from '~/entity/municipality';
+import { profileStore } from '~/entity/payment-profile';
 import { customRateStore, rateStore } from '~/entity/rate';
+import { knownProductStore, shoppingStore } from '~/entity/shopping-item';
 import { favoriteStationStore } from '~/entity/station';
 import { clockReadingStore } from '~/shared/clock';
 import { locatedAreaStore } from '~/shared/location';
@@ -17,6 +19,9 @@ export const PERSISTED_STORES: StoreControls[] = [
   calculatorStore,
   nearestMunicipalityStore,
   favoriteStationStore,
+  profileStore,
+  shoppingStore,
+  knownProductStore,
 ];
 
 export async function hydrateStores(): Promise<void> {

@@ -50,6 +50,8 @@ export function TabsLayout(): ReactNode {
       <Tabs.Protected guard={hasFuelTools}>
         <Tabs.Screen name="fuel" options={buildTabOptions(t('common.tabs.fuel'), 'car')} />
       </Tabs.Protected>
+      <Tabs.Screen name="payments" options={buildTabOptions(t('common.tabs.payments'), 'wallet')} />
+      <Tabs.Screen name="shopping" options={buildTabOptions(t('common.tabs.shopping'), 'cart')} />
     </Tabs>
   );
 }

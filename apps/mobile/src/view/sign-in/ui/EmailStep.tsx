@@ -34,7 +34,7 @@ export function EmailStep({ emailText, onChangeText, onSent }: EmailStepProps): 
         value={emailText}
         onChangeText={onChangeText}
         onSubmitEditing={submitEmail}
-        error={isSubmitted && !email ? t('account.invalidEmail') : requestError}
+        error={isSubmitted && !email ? t('form.invalid_email') : requestError}
         inputMode="email"
         autoComplete="email"
         autoCapitalize="none"

@@ -61,7 +61,7 @@ export function ReportClosureForm({ station }: { station: Station }): ReactNode 
         value={typedReason}
         onChangeText={handleChangeText}
         hint={`${typedReason.length}/${MAX_CLOSURE_REASON_LENGTH}`}
-        error={isTooLong ? t('common.tooLong') : undefined}
+        error={isTooLong ? t('form.too_long') : undefined}
       />
       {dialog}
     </Screen>

@@ -1,0 +1,2 @@
+export { ErrorBoundary } from '~/shared/ui';
+export { BudgetPage as default } from '~/view/shopping';

@@ -1,0 +1,2 @@
+export { ErrorBoundary } from '~/shared/ui';
+export { ChargePage as default } from '~/view/payments';

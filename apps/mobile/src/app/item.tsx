@@ -1,0 +1,2 @@
+export { ErrorBoundary } from '~/shared/ui';
+export { ItemPage as default } from '~/view/shopping';

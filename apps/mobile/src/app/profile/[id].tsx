@@ -1,0 +1,2 @@
+export { ErrorBoundary } from '~/shared/ui';
+export { ProfilePage as default } from '~/view/payments';

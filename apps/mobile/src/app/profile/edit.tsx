@@ -1,0 +1,2 @@
+export { ErrorBoundary } from '~/shared/ui';
+export { ProfileFormPage as default } from '~/view/profile-form';

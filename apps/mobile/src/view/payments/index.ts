@@ -1,0 +1,3 @@
+export { PaymentsPage } from './ui/PaymentsPage';
+export { ProfilePage } from './ui/ProfilePage';
+export { ChargePage } from './ui/ChargePage';

@@ -1,0 +1,1 @@
+export { ProfileFormPage } from './ui/ProfileFormPage';
