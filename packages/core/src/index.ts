@@ -1,5 +1,6 @@
-export * from './api';
 export * from './account';
+export * from './alerts';
+export * from './api';
 export * from './backup';
 export * from './calculator';
 export * from './config';
@@ -14,3 +15,4 @@ export * from './region';
 export * from './shopping';
 export * from './stations';
 export * from './time';
+export * from './tools';

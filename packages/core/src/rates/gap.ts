@@ -10,6 +10,13 @@ export function getChangePercent(baseValue: string, value: string, fractionDigit
   return percent.round(fractionDigits).toFixed(fractionDigits);
 }
 
+/** Returns (1 − value / baseValue) × 100, to one decimal. */
+export function getShortfallPercent(baseValue: string, value: string): string {
+  return Decimal(getChangePercent(baseValue, value, 1))
+    .neg()
+    .toFixed(1);
+}
+
 export function getGapPercent(officialVes: string, p2pVes: string): string {
   return getChangePercent(officialVes, p2pVes, 1);
 }

@@ -1,0 +1,2 @@
+export * from './gapAlert';
+export * from './plateReminders';

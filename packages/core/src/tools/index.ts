@@ -1,0 +1,3 @@
+export * from './paymentBalance';
+export * from './paymentMethods';
+export * from './remittance';
