@@ -31,7 +31,10 @@ export function pressText(text: string): Step {
 
 export function fillField(labelPattern: string, text: string): Step {
   return async (page) => {
-    const field = page.getByRole('textbox', { name: new RegExp(`^(${labelPattern})`) }).last();
+    const field = page
+      .getByLabel(new RegExp(`^(${labelPattern})`))
+      .and(page.locator('input, textarea'))
+      .last();
     await field.fill(text);
     await field.blur();
   };

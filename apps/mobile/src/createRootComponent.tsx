@@ -8,17 +8,17 @@ import { createSessionStore, SessionContext } from '~/shared/session';
 export function createRootComponent(
   services: Services,
   routes: ComponentProps<typeof ExpoRoot>['context'] = require.context('./app')
-): ComponentType<{ initialUrl?: string }> {
+): ComponentType {
   const sessionStore = createSessionStore(services.tokenStorage);
   const apiClient = createApiClient(services.config.apiUrl, sessionStore);
 
-  return function Root({ initialUrl }): ReactNode {
+  return function Root(): ReactNode {
     return (
       <ServicesContext value={services}>
         <SessionContext value={sessionStore}>
           <ApiClientContext value={apiClient}>
             <QueryProvider>
-              <ExpoRoot context={routes} location={initialUrl} />
+              <ExpoRoot context={routes} />
             </QueryProvider>
           </ApiClientContext>
         </SessionContext>

@@ -1,9 +1,13 @@
 import type { BuildConfig, Services } from '~/shared/services';
+import { backgroundTask } from './backgroundTask';
 import { cameraScanner } from './cameraScanner';
 import { deviceLocation } from './deviceLocation';
+import { localPush } from './localPush';
 import { selectMapView } from './map/selectMapView';
 import { secureTokenStorage } from './secureTokenStorage';
 import { systemSharing } from './systemSharing';
+
+export { defineBackgroundTask } from './backgroundTask';
 
 export function createDeviceServices(config: BuildConfig): Services {
   return {
@@ -12,6 +16,8 @@ export function createDeviceServices(config: BuildConfig): Services {
     location: deviceLocation,
     scanner: cameraScanner,
     sharing: systemSharing,
+    push: localPush,
+    backgroundTask,
     MapView: selectMapView(),
   };
 }

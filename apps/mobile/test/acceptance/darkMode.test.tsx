@@ -37,6 +37,11 @@ it.each([
   '/item',
   '/budget',
   '/scanner',
+  '/menu',
+  '/inbox/coupon',
+  '/support',
+  '/share',
+  '/privacy',
 ])('styles %s dark after the dark theme is chosen', async (url) => {
   await openInDarkTheme(url);
 

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { GridMap } from '~/shared/map';
 import type { Services } from '~/shared/services';
 import { createFakeLocation } from '../fakes/createFakeLocation';
+import { createFakePush } from '../fakes/createFakePush';
 import { network } from './network';
 
 export function createTestServices(initialToken: string | null = null): Services {
@@ -15,6 +16,8 @@ export function createTestServices(initialToken: string | null = null): Services
       deleteToken: async () => void (storedToken = null),
     },
     MapView: GridMap,
+    push: createFakePush(),
+    backgroundTask: { setEnabled: jest.fn() },
     scanner: {
       requestPermission: jest.fn(async () => true),
       ScannerView: (props) => createElement(View, { ...props, testID: 'camera' }),

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { render, screen } from '@testing-library/react-native';
 import { getMockContext } from 'expo-router/testing-library';
+import { Linking } from 'react-native';
 import { createRootComponent } from '~/createRootComponent';
 import { useRateDateStore } from '~/entity/calculator';
 import { useLocationStore } from '~/shared/location';
@@ -22,7 +23,7 @@ interface RenderOptions {
 
 let currentServices: Services;
 
-async function launchApp(url: string) {
+function resetMemory() {
   const memoryStores = [
     ...PERSISTED_STORES.map((store) => store.useStore),
     useExpressionStore,
@@ -30,9 +31,16 @@ async function launchApp(url: string) {
     useLocationStore,
   ];
   memoryStores.forEach((store) => store.setState(store.getInitialState(), true));
+}
 
+async function launchApp(url: string) {
+  resetMemory();
   const Root = createRootComponent(currentServices, getMockContext('./src/app'));
-  render(<Root initialUrl={url} />);
+  // expo-router reads the launch URL from expo-linking on iOS, and from React Native on Android.
+  const deepLink = `morocota:/${url}`;
+  jest.requireMock('expo-linking').getLinkingURL = () => deepLink;
+  jest.spyOn(Linking, 'getInitialURL').mockResolvedValue(deepLink);
+  render(<Root />);
   await screen.findAllByTestId('screen', { includeHiddenElements: true });
 }
 
@@ -54,6 +62,11 @@ export async function renderApp({
   currentServices = { ...createTestServices(token), ...services };
   await launchApp(url);
   return currentServices;
+}
+
+export function stopApp() {
+  screen.unmount();
+  resetMemory();
 }
 
 /** Starts the app again with empty memory, and the same storage and services. */

@@ -2,36 +2,43 @@ import {
   getDeviceCountry,
   getRegionFeatures,
   resolveRegion,
+  type LocatedArea,
   type RegionFeatures,
 } from '@morocota/core';
 import { getCalendars, getLocales } from 'expo-localization';
 import { useMemo } from 'react';
-import { useSetting } from '../settings';
+import { settingsStore, type Settings } from '../settings';
 import { locatedAreaStore } from './locationStore';
 
+function resolveDeviceCountry(locatedArea: LocatedArea | null): string | null {
+  return getDeviceCountry({
+    locationCountry: locatedArea?.country ?? null,
+    localeRegion: getLocales()[0].regionCode,
+    timeZone: getCalendars()[0].timeZone,
+  });
+}
+
+function resolveFeatures(
+  { region, isRegionAutomatic, isPagoMovilShownAbroad }: Settings,
+  locatedArea: LocatedArea | null
+): RegionFeatures {
+  return getRegionFeatures({
+    region: resolveRegion({ regionSetting: region, isRegionAutomatic, locatedArea }),
+    deviceCountry: resolveDeviceCountry(locatedArea),
+    isPagoMovilShownAbroad,
+  });
+}
+
 export function useDeviceCountry(): string | null {
-  const locationCountry = locatedAreaStore.useStore((state) => state.value?.country ?? null);
-  return useMemo(
-    () =>
-      getDeviceCountry({
-        locationCountry,
-        localeRegion: getLocales()[0].regionCode,
-        timeZone: getCalendars()[0].timeZone,
-      }),
-    [locationCountry]
-  );
+  return resolveDeviceCountry(locatedAreaStore.useValue());
+}
+
+export function getCurrentRegionFeatures(): RegionFeatures {
+  return resolveFeatures(settingsStore.getValue(), locatedAreaStore.getValue());
 }
 
 export function useRegionFeatures(): RegionFeatures {
-  const regionSetting = useSetting('region');
-  const isRegionAutomatic = useSetting('isRegionAutomatic');
-  const isPagoMovilShownAbroad = useSetting('isPagoMovilShownAbroad');
-  const deviceCountry = useDeviceCountry();
-  const region = locatedAreaStore.useStore((state) =>
-    resolveRegion({ regionSetting, isRegionAutomatic, locatedArea: state.value })
-  );
-  return useMemo(
-    () => getRegionFeatures({ region, deviceCountry, isPagoMovilShownAbroad }),
-    [region, deviceCountry, isPagoMovilShownAbroad]
-  );
+  const settings = settingsStore.useValue();
+  const locatedArea = locatedAreaStore.useValue();
+  return useMemo(() => resolveFeatures(settings, locatedArea), [settings, locatedArea]);
 }

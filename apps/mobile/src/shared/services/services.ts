@@ -1,8 +1,10 @@
 import { createContext, type ComponentType } from 'react';
 import { useRequiredContext } from '../lib/useRequiredContext';
 import type { MapViewProps } from '../map';
+import type { Billing } from './billing';
 import type { BuildConfig } from './buildConfig';
 import type { LocationService } from './location';
+import type { BackgroundTask, Push } from './push';
 import type { Scanner } from './scanner';
 import type { Sharing } from './sharing';
 import type { TokenStorage } from './tokenStorage';
@@ -14,6 +16,10 @@ export interface Services {
   location: LocationService;
   scanner: Scanner;
   sharing: Sharing;
+  push: Push;
+  backgroundTask: BackgroundTask;
+  /** Absent until store billing is implemented. */
+  billing?: Billing;
   MapView: ComponentType<MapViewProps>;
 }
 

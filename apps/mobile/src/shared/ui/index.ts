@@ -28,6 +28,7 @@ export * from './OfflineNotice';
 export * from './OptionRow';
 export * from './PickerChip';
 export * from './PickerRow';
+export * from './QrCode';
 export * from './QueryFallback';
 export * from './Question';
 export * from './RowGroup';

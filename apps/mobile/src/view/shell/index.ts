@@ -1,2 +1,3 @@
 export { RootLayout } from './ui/RootLayout';
 export { TabsLayout } from './ui/TabsLayout';
+export { hydrateStores } from './model/persistedStores';

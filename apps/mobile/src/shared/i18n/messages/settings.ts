@@ -5,6 +5,7 @@ const languages = { es: 'Español', en: 'English' };
 export const settings = defineMessages({
   es: {
     title: 'Ajustes',
+    data: 'Tus datos',
     language: 'Idioma',
     languages,
     region: 'Región',
@@ -27,6 +28,7 @@ export const settings = defineMessages({
   },
   en: {
     title: 'Settings',
+    data: 'Your data',
     language: 'Language',
     languages,
     region: 'Region',

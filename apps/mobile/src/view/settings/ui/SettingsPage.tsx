@@ -2,7 +2,8 @@ import type { ReactNode } from 'react';
 import { useSettingPickers } from '~/entity/setting';
 import { useTranslation } from '~/shared/i18n';
 import { settingsStore, updateSettings, useSetting } from '~/shared/settings';
-import { PickerRow, RowGroup, Screen, StorageNotice, SwitchRow } from '~/shared/ui';
+import { PickerRow, RowGroup, Screen, SectionTitle, StorageNotice, SwitchRow } from '~/shared/ui';
+import { AlertSection } from '~/widget/alerts';
 import { BackupSection } from '~/widget/backup';
 import { AccountSection } from './AccountSection';
 import { RegionSection } from './RegionSection';
@@ -25,6 +26,9 @@ export function SettingsPage(): ReactNode {
           onChange={(haptics) => updateSettings({ haptics })}
         />
       </RowGroup>
+      <SectionTitle title={t('alerts.title')} />
+      <AlertSection />
+      <SectionTitle title={t('settings.data')} />
       <BackupSection />
       <AccountSection />
     </Screen>

@@ -1,4 +1,5 @@
 import { calculatorStore } from '~/entity/calculator';
+import { inboxStore } from '~/entity/inbox';
 import { nearestMunicipalityStore } from '~/entity/municipality';
 import { profileStore } from '~/entity/payment-profile';
 import { customRateStore, rateStore } from '~/entity/rate';
@@ -8,6 +9,7 @@ import { clockReadingStore } from '~/shared/clock';
 import { locatedAreaStore } from '~/shared/location';
 import { settingsStore } from '~/shared/settings';
 import type { StoreControls } from '~/shared/storage';
+import { alertStateStore } from '~/widget/alerts';
 
 /** The stores that are read before the first screen. Query caches are read when a screen needs them. */
 export const PERSISTED_STORES: StoreControls[] = [
@@ -22,6 +24,8 @@ export const PERSISTED_STORES: StoreControls[] = [
   profileStore,
   shoppingStore,
   knownProductStore,
+  inboxStore,
+  alertStateStore,
 ];
 
 export async function hydrateStores(): Promise<void> {

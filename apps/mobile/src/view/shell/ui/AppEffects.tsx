@@ -5,6 +5,7 @@ import { useClockTicks } from '~/shared/clock';
 import { useForegroundEffect } from '~/shared/lib/useForegroundEffect';
 import { refreshLocation } from '~/shared/location';
 import { useServices } from '~/shared/services';
+import { useAlertEffects } from '~/widget/alerts';
 
 /** The work that runs on every screen. It is a leaf, so that its updates render nothing else. */
 export function AppEffects(): null {
@@ -12,5 +13,6 @@ export function AppEffects(): null {
   useClockTicks();
   useRatesQuery(MINUTE_MS);
   useForegroundEffect(useCallback(() => refreshLocation(location), [location]));
+  useAlertEffects();
   return null;
 }

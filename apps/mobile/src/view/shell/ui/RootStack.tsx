@@ -2,10 +2,12 @@ import { Stack, type NativeStackNavigationOptions } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useRegionFeatures } from '~/shared/location';
 import { usePalette } from '~/shared/theme';
+import { useNotificationLinks } from '~/widget/alerts';
 
 export function RootStack(): ReactNode {
   const colors = usePalette();
   const { hasFuelTools } = useRegionFeatures();
+  useNotificationLinks();
 
   function buildSheetOptions(heightFraction: number): NativeStackNavigationOptions {
     return {

@@ -1,0 +1,2 @@
+export { ErrorBoundary } from '~/shared/ui';
+export { InboxPage as default } from '~/view/inbox';

@@ -1,0 +1,2 @@
+export { ErrorBoundary } from '~/shared/ui';
+export { MenuPage as default } from '~/view/menu';

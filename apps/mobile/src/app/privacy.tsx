@@ -1,0 +1,2 @@
+export { ErrorBoundary } from '~/shared/ui';
+export { PrivacyPage as default } from '~/view/privacy';

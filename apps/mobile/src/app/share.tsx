@@ -1,0 +1,2 @@
+export { ErrorBoundary } from '~/shared/ui';
+export { SharePage as default } from '~/view/share';

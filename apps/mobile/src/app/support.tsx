@@ -1,0 +1,2 @@
+export { ErrorBoundary } from '~/shared/ui';
+export { SupportPage as default } from '~/view/support';
