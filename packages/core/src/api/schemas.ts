@@ -38,12 +38,12 @@ export const idSchema = z.string().regex(/^[1-9]\d{0,17}$/);
 // PostgreSQL cannot store NUL or an unpaired surrogate. Tab and line breaks are allowed.
 const PRINTABLE_TEXT_PATTERN = /^[^\u0000-\u0008\u000b\u000c\u000e-\u001f\ud800-\udfff]*$/u;
 
-/** Non-empty text that a person typed, trimmed. */
+/** Non-empty text that a person typed, trimmed. The app translates each issue's message. */
 export function createTextSchema(maxLength: number): z.ZodString {
   return z
     .string()
     .trim()
-    .min(1)
-    .max(maxLength)
-    .regex(PRINTABLE_TEXT_PATTERN, 'contains a control character');
+    .min(1, 'required')
+    .max(maxLength, 'too_long')
+    .regex(PRINTABLE_TEXT_PATTERN, 'control_character');
 }

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { createTextSchema } from '../api';
 import type { Language } from '../locale';
 import { createAmountTextSchema, createOptionalAmountTextSchema } from '../money';
 import { MAX_ITEM_NAME_LENGTH, PRICE_CURRENCIES, type ShoppingItem } from './shoppingList';
@@ -9,7 +10,7 @@ export type ItemFormValues = ItemFields & { price: string };
 /** Each issue's message is a key that the app translates. */
 export function createItemFormSchema(language: Language): z.ZodType<ItemFields, ItemFormValues> {
   const commonSchema = z.object({
-    name: z.string().trim().min(1, 'required').max(MAX_ITEM_NAME_LENGTH, 'too_long'),
+    name: createTextSchema(MAX_ITEM_NAME_LENGTH),
     price: createOptionalAmountTextSchema(language),
     currency: z.enum(PRICE_CURRENCIES),
   });

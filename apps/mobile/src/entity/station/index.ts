@@ -6,3 +6,4 @@ export { invalidateStation, useStationQuery, useStationsQuery } from './model/st
 export { useFreshStations } from './model/useFreshStations';
 export { StationRow } from './ui/StationRow';
 export { StatusBadge } from './ui/StatusBadge';
+export { FuelChips } from './ui/FuelChips';

@@ -21,6 +21,8 @@ const settingsSchema = z.object({
   gapAlertPct: positiveDecimalSchema.nullable().default(null),
   isNewRateAlertEnabled: z.boolean().default(false),
   isPlateReminderEnabled: z.boolean().default(false),
+  /** The area of an operator's last bulletin, or an empty string. */
+  bulletinAreaCode: z.string().default(''),
 });
 export type Settings = z.infer<typeof settingsSchema>;
 

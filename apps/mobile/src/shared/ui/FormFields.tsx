@@ -3,6 +3,8 @@ import { useController, type FieldError } from 'react-hook-form';
 import { i18n } from '../i18n';
 import { form } from '../i18n/messages';
 import { AmountField, type AmountFieldProps } from './AmountField';
+import type { Option } from './OptionRow';
+import { SelectField } from './SelectField';
 import { TextField, type TextFieldProps } from './TextField';
 
 // These components read their value from the enclosing react-hook-form `FormProvider`.
@@ -46,6 +48,28 @@ export function FormAmountField({
       ref={ref}
       value={value}
       onChangeText={onChange}
+      error={translateFieldError(fieldState.error)}
+      {...props}
+    />
+  );
+}
+
+export function FormSelectField({
+  name,
+  ...props
+}: {
+  name: string;
+  label: string;
+  options: Option<string>[];
+}): ReactNode {
+  const {
+    field: { value, onChange },
+    fieldState,
+  } = useController({ name });
+  return (
+    <SelectField
+      value={value}
+      onChange={onChange}
       error={translateFieldError(fieldState.error)}
       {...props}
     />

@@ -21,6 +21,7 @@ export function SelectField<Value extends string>({
         className={`flex-row items-center gap-2 ${getInputClasses(error)}`}
         aria-label={label}
         aria-valuetext={selectedLabel}
+        disabled={options.length === 0}
         onPress={() => openPicker({ title: label, options, value, onChange })}>
         <AppText className="flex-1">{selectedLabel}</AppText>
         <Icon name="chevron-down" tone="content-secondary" size={18} />

@@ -5,6 +5,7 @@ import {
   getCurrencySymbol,
   invertRate,
   isCustomRateApplicable,
+  MANUAL_SOURCE,
   type Currency,
   type CurrencyPair,
   type ExchangeRate,
@@ -59,7 +60,7 @@ export function useRateDescription(
     const bases = new Set(rateCodes.map((code) => RATE_PAIRS[code].basis));
     return [...bases].map((basis) =>
       basis === 'official' && valueDate
-        ? `BCV, ${formatDate(valueDate, today)}`
+        ? `${selection.isManual ? MANUAL_SOURCE : 'BCV'}, ${formatDate(valueDate, today)}`
         : t(`rates.bases.${basis}`)
     );
   }

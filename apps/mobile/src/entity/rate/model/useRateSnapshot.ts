@@ -1,5 +1,6 @@
 import {
   buildRateTable,
+  MANUAL_SOURCE,
   RATE_CODES,
   type CalendarDate,
   type RateCode,
@@ -14,6 +15,8 @@ export interface RateSnapshot {
   rates: RateTable;
   /** The date of the official rates. */
   valueDate: CalendarDate | undefined;
+  /** True when an operator entered the official rates. */
+  isManual: boolean;
   staleCodes: RateCode[];
 }
 
@@ -27,6 +30,7 @@ export function useRateSnapshot(valueDateChoice: ValueDateChoice = 'current'): R
     return {
       rates: buildRateTable(resolvedRates, valueDateChoice),
       valueDate: dollarRate?.valueDate,
+      isManual: dollarRate?.source === MANUAL_SOURCE,
       staleCodes: RATE_CODES.filter((code) => resolvedRates[code]?.isStale),
     };
   }, [resolvedRates, valueDateChoice]);

@@ -4,6 +4,9 @@ import { defineMessages } from '../defineMessages';
 export const form = defineMessages({
   es: {
     required: 'Falta este dato',
+    control_character: 'Tiene un carácter invisible. Escríbelo de nuevo.',
+    invalid_coordinates: 'Escríbelas así: 7.767, -72.225',
+    outside_venezuela: 'Ese punto queda fuera de Venezuela',
     too_long: 'Es demasiado largo',
     empty: 'Escribe un monto',
     invalid: 'Escribe solo el número, por ejemplo 1.234,56',
@@ -20,6 +23,9 @@ export const form = defineMessages({
   },
   en: {
     required: 'This is required',
+    control_character: 'It has an invisible character. Type it again.',
+    invalid_coordinates: 'Write them like this: 7.767, -72.225',
+    outside_venezuela: 'That point is outside Venezuela',
     too_long: 'This is too long',
     empty: 'Enter an amount',
     invalid: 'Enter just the number, for example 1,234.56',

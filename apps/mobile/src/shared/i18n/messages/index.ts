@@ -9,6 +9,7 @@ export * from './form';
 export * from './fuel';
 export * from './gap';
 export * from './inbox';
+export * from './operator';
 export * from './payments';
 export * from './plate';
 export * from './privacy';

@@ -27,6 +27,7 @@ export function useCalculatorRates({
     ? {
         rates: buildHistoricalRateTable(historyPoint),
         valueDate: historyPoint.date,
+        isManual: historyPoint.isManual === true,
         staleCodes: [],
       }
     : liveSnapshot;

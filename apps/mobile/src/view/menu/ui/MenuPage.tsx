@@ -1,6 +1,7 @@
 import Constants from 'expo-constants';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { useAccountQuery } from '~/entity/account';
 import { useInbox } from '~/entity/inbox';
 import { useTranslation } from '~/shared/i18n';
 import { AppText, MenuRow, RowGroup, Screen, type IconName } from '~/shared/ui';
@@ -19,9 +20,13 @@ function renderLink(icon: IconName, label: string, url: string, unreadCount = 0)
 export function MenuPage(): ReactNode {
   const { t } = useTranslation();
   const { countUnread } = useInbox();
+  const isOperator = useAccountQuery().data?.isOperator;
 
   return (
     <Screen title={t('inbox.menu')}>
+      {isOperator && (
+        <RowGroup>{renderLink('construct-outline', t('operator.title'), '/operator')}</RowGroup>
+      )}
       <RowGroup>
         {renderLink('settings-outline', t('settings.title'), '/settings')}
         {renderLink(

@@ -1,10 +1,18 @@
 import { expireStationDetail } from '@morocota/core';
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
+import { useAccountQuery } from '~/entity/account';
 import { favoriteStationStore, toggleFavoriteStation, useStationQuery } from '~/entity/station';
 import { useNow } from '~/shared/clock';
 import { useTranslation } from '~/shared/i18n';
-import { IconButton, OfflineNotice, QueryFallback, Screen, StorageNotice } from '~/shared/ui';
+import {
+  Button,
+  IconButton,
+  OfflineNotice,
+  QueryFallback,
+  Screen,
+  StorageNotice,
+} from '~/shared/ui';
 import { ClosuresCard } from './ClosuresCard';
 import { QueueCard } from './QueueCard';
 import { SourcePostCard } from './SourcePostCard';
@@ -16,6 +24,7 @@ export function StationPage(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useStationQuery(id);
   const now = useNow();
+  const isOperator = useAccountQuery().data?.isOperator;
   const isFavorite = favoriteStationStore.useValue().includes(id);
 
   if (!query.data)
@@ -45,6 +54,14 @@ export function StationPage(): ReactNode {
       {station.closures.length > 0 && <ClosuresCard closures={station.closures} />}
       <QueueCard queue={station.queue} />
       {station.sourcePost && <SourcePostCard post={station.sourcePost} />}
+      {isOperator && (
+        <Button
+          variant="secondary"
+          icon="create-outline"
+          label={t('operator.editStation')}
+          onPress={() => router.navigate(`/operator/station?id=${id}`)}
+        />
+      )}
     </Screen>
   );
 }

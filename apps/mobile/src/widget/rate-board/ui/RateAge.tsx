@@ -1,4 +1,4 @@
-import type { ResolvedRate } from '@morocota/core';
+import { MANUAL_SOURCE, type ResolvedRate } from '@morocota/core';
 import type { ReactNode } from 'react';
 import { StaleBadge } from '~/entity/rate';
 import { useNow, useToday } from '~/shared/clock';
@@ -16,6 +16,11 @@ export function RateAge({ rate, unit = 'Bs' }: { rate: ResolvedRate; unit?: stri
       </AppText>
       {rate.valueDate !== undefined && rate.valueDate !== today && (
         <AppText variant="caption">{formatDate(rate.valueDate, today)}</AppText>
+      )}
+      {rate.source === MANUAL_SOURCE && (
+        <AppText variant="strongCaption" tone="warning">
+          {MANUAL_SOURCE}
+        </AppText>
       )}
       {rate.isStale && <StaleBadge />}
     </>

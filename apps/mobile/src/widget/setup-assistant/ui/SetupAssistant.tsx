@@ -1,7 +1,7 @@
-import { useEffect, useState, type ReactNode } from 'react';
-import { BackHandler } from 'react-native';
+import { useState, type ReactNode } from 'react';
 import { useSettingPickers } from '~/entity/setting';
 import { useTranslation } from '~/shared/i18n';
+import { useHardwareBack } from '~/shared/lib/useHardwareBack';
 import { refreshLocation } from '~/shared/location';
 import { useServices } from '~/shared/services';
 import { settingsStore, updateSettings } from '~/shared/settings';
@@ -17,13 +17,8 @@ export function SetupAssistant(): ReactNode {
   const [stepIndex, setStepIndex] = useState(0);
   const step = STEPS[stepIndex] ?? 'location';
 
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      if (stepIndex > 0) setStepIndex(stepIndex - 1);
-      return stepIndex > 0;
-    });
-    return () => subscription.remove();
-  }, [stepIndex]);
+  const showPreviousStep = stepIndex > 0 ? (): void => setStepIndex(stepIndex - 1) : undefined;
+  useHardwareBack(showPreviousStep);
 
   async function allowLocation(): Promise<void> {
     await location.requestPermission();
@@ -36,7 +31,7 @@ export function SetupAssistant(): ReactNode {
       header={
         <ScreenHeader
           title={t('setup.progress', { step: stepIndex + 1, stepCount: STEPS.length })}
-          onBack={stepIndex > 0 ? () => setStepIndex(stepIndex - 1) : undefined}
+          onBack={showPreviousStep}
         />
       }
       footer={

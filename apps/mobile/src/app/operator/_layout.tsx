@@ -1,0 +1,2 @@
+export { ErrorBoundary } from '~/shared/ui';
+export { OperatorLayout as default } from '~/view/operator';

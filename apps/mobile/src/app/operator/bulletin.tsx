@@ -1,0 +1,2 @@
+export { ErrorBoundary } from '~/shared/ui';
+export { BulletinPage as default } from '~/view/bulletin';

@@ -1,0 +1,2 @@
+export { ErrorBoundary } from '~/shared/ui';
+export { ClosuresPage as default } from '~/view/operator';

@@ -1,0 +1,14 @@
+export { deleteBulletin } from './api/deleteBulletin';
+export { deleteManualRate } from './api/deleteManualRate';
+export { deleteModeratedClosure } from './api/deleteModeratedClosure';
+export { getBulletins } from './api/getBulletins';
+export { getLatestBulletin } from './api/getLatestBulletin';
+export { getModeratedClosures } from './api/getModeratedClosures';
+export { getSourceHealth } from './api/getSourceHealth';
+export { postBulletin } from './api/postBulletin';
+export { postManualRate } from './api/postManualRate';
+export { postStation } from './api/postStation';
+export { postSuspension } from './api/postSuspension';
+export { putStation } from './api/putStation';
+export { useOperatorMutation, useOperatorQuery } from './model/operatorHooks';
+export { getValidUntil, VALIDITIES, type Validity } from './model/validity';

@@ -1,0 +1,1 @@
+export { StationFormPage } from './ui/StationFormPage';
