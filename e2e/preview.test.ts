@@ -1,5 +1,8 @@
-import { afterAll, expect, it } from 'vitest';
+import jsQR from 'jsqr';
+import { PNG } from 'pngjs';
+import { afterAll, describe, expect, it } from 'vitest';
 import { launchChromium } from '../scripts/launchChromium';
+import { openScenario } from './openScenario';
 import { startDevEnvironment } from './startDevEnvironment';
 
 const browser = await launchChromium();
@@ -35,4 +38,22 @@ it('serves the development bundle for a phone', async () => {
   );
 
   expect(await response.text()).toContain('createDevelopmentConfig');
+});
+
+describe.each(['light', 'dark'])('in the %s theme', (theme) => {
+  it.each([
+    ['/share', 'https://morocota.example/app'],
+    ['/support', 'SAMPLE-ADDRESS-DO-NOT-SEND-FUNDS-01'],
+  ])('a decoder reads the QR code in a screenshot of %s', async (path, expectedText) => {
+    const page = await openScenario(
+      browser,
+      environment,
+      { name: path, path },
+      { theme, language: 'es', width: 390, height: 844 }
+    );
+
+    const { data, width, height } = PNG.sync.read(await page.screenshot());
+
+    expect(jsQR(new Uint8ClampedArray(data), width, height)?.data).toBe(expectedText);
+  });
 });

@@ -7,7 +7,12 @@ setUpApp();
 async function openInDarkTheme(url: string) {
   await runFixture('storeExampleRates');
   await runFixture('storeStation');
-  await renderApp({ url: '/settings', settings: { theme: 'light' } });
+  await renderApp({
+    url: '/settings',
+    settings: { theme: 'light' },
+    token: await runFixture('createOperatorToken'),
+  });
+  await screen.findByText('operator@example.com');
   await pressControls('Tema', 'Oscuro', 'Atrás');
   await act(async () => router.navigate(url));
 }
@@ -42,6 +47,16 @@ it.each([
   '/support',
   '/share',
   '/privacy',
+  '/how-to-pay',
+  '/change',
+  '/remittance',
+  '/custom-rates',
+  '/custom-rates/edit',
+  '/operator',
+  '/operator/bulletin',
+  '/operator/station',
+  '/operator/closures',
+  '/operator/sources',
 ])('styles %s dark after the dark theme is chosen', async (url) => {
   await openInDarkTheme(url);
 

@@ -1,4 +1,5 @@
 import 'react-native-gesture-handler/jestSetup';
+import 'expo-router/testing-library';
 
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 jest.mock('react-native-keyboard-controller', () =>

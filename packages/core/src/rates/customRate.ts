@@ -1,20 +1,25 @@
 import { z } from 'zod';
-import { instantSchema, positiveDecimalSchema } from '../api';
-import { CURRENCIES, type Currency } from '../money';
+import { createTextSchema, instantSchema, positiveDecimalSchema } from '../api';
+import type { Language } from '../locale';
+import { createAmountTextSchema, CURRENCIES, type Currency } from '../money';
 
-export const MAX_CUSTOM_RATE_NAME_LENGTH = 30;
-
-/** A rate that a shop or an agent sets, in the direction in which it is quoted. */
-export const customRateSchema = z
+const fieldsSchema = z
   .object({
-    id: z.uuid(),
-    name: z.string().min(1).max(MAX_CUSTOM_RATE_NAME_LENGTH),
+    name: createTextSchema(30),
     baseCurrency: z.enum(CURRENCIES),
     quoteCurrency: z.enum(CURRENCIES),
-    quotePerBase: positiveDecimalSchema,
-    updatedAt: instantSchema,
   })
-  .refine((rate) => rate.baseCurrency !== rate.quoteCurrency);
+  .refine((rate) => rate.baseCurrency !== rate.quoteCurrency, {
+    path: ['baseCurrency'],
+    message: 'same_currency',
+  });
+
+/** A rate that a shop or an agent sets, in the direction in which it is quoted. */
+export const customRateSchema = fieldsSchema.safeExtend({
+  id: z.uuid(),
+  quotePerBase: positiveDecimalSchema,
+  updatedAt: instantSchema,
+});
 export type CustomRate = z.infer<typeof customRateSchema>;
 
 export function isCustomRateApplicable(
@@ -24,4 +29,13 @@ export function isCustomRateApplicable(
   return (
     currencies.includes(customRate.baseCurrency) && currencies.includes(customRate.quoteCurrency)
   );
+}
+
+type CustomRateFields = Omit<CustomRate, 'id' | 'updatedAt'>;
+
+/** Each issue's message is a key that the app translates. */
+export function createCustomRateFormSchema(
+  language: Language
+): z.ZodType<CustomRateFields, CustomRateFields> {
+  return fieldsSchema.safeExtend({ quotePerBase: createAmountTextSchema(language) });
 }

@@ -37,7 +37,11 @@ export interface Purchase {
   igtfPct?: string;
 }
 
-export interface PaymentMethod extends Money {
+interface PaymentAmount extends Money {
+  currency: 'VES' | 'USD' | 'USDT' | 'COP';
+}
+
+export interface PaymentMethod extends PaymentAmount {
   /** What the amount is worth in P2P dollars. */
   costUsd: string;
   /** Against cash dollars. Negative when this method costs more. */
@@ -55,7 +59,7 @@ export function rankPaymentMethods(
     .times(Decimal(100).plus(igtfPct))
     .div(10_000)
     .toFixed();
-  const amounts: Money[] = [
+  const amounts: PaymentAmount[] = [
     { currency: 'VES', amount: vesTotal },
     { currency: 'USD', amount: cashUsd },
     // Shops take one USDT for one dollar.

@@ -1,2 +1,2 @@
 export { ErrorBoundary } from '~/shared/ui';
-export { SearchPickerSheet as default } from '~/view/picker';
+export { PickerSheet as default } from '~/view/picker';

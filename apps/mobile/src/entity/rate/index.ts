@@ -13,13 +13,14 @@ export {
   useRates,
   useRatesQuery,
 } from './model/rateStore';
-export { useDailyHistory, useRateHistoryQuery } from './model/useRateHistoryQuery';
+export { useDailyHistory } from './model/useRateHistoryQuery';
 export { useRateDescription } from './model/useRateDescription';
 export { useFixedRateSnapshot, useRateSnapshot, type RateSnapshot } from './model/useRateSnapshot';
 export { RateCaption } from './ui/RateCaption';
-export { RateChip } from './ui/RateChip';
+export { RateChip, type RateControlProps } from './ui/RateChip';
 export { StaleBadge } from './ui/StaleBadge';
 export { buildRateSeries } from './model/buildRateSeries';
 export { useCustomRateOptions } from './model/useCustomRateOptions';
 export { GapText } from './ui/GapText';
 export { BasisToggle } from './ui/BasisToggle';
+export { usePastRatePoints } from './model/usePastRatePoints';

@@ -34,7 +34,6 @@ export function AmountField({
       isMonospace
       inputMode="decimal"
       returnKeyType="done"
-      selectTextOnFocus
       placeholder="0"
       value={value}
       onChangeText={onChangeText}

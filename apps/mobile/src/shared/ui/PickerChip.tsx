@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { Chip } from './Chip';
-import { openPicker, type PickerRequest } from './picker';
+import { usePicker, type PickerRequest } from './picker';
 
 export function PickerChip<Value extends string>({
   label,
@@ -15,7 +15,7 @@ export function PickerChip<Value extends string>({
       label={chipLabel}
       accessibilityLabel={`${request.title}: ${chipLabel}`}
       trailingIcon="chevron-down"
-      onPress={() => openPicker(request)}
+      onPress={usePicker(request)}
     />
   );
 }

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { AppText } from './AppText';
 import { FieldFrame, getInputClasses, type FieldFrameProps } from './FieldFrame';
 import { Icon } from './Icon';
-import { openPicker, type PickerRequest } from './picker';
+import { usePicker, type PickerRequest } from './picker';
 import { Touchable } from './Touchable';
 
 type SelectFieldProps<Value> = FieldFrameProps & Omit<PickerRequest<Value>, 'title'>;
@@ -21,8 +21,7 @@ export function SelectField<Value extends string>({
         className={`flex-row items-center gap-2 ${getInputClasses(error)}`}
         aria-label={label}
         aria-valuetext={selectedLabel}
-        disabled={options.length === 0}
-        onPress={() => openPicker({ title: label, options, value, onChange })}>
+        onPress={usePicker({ title: label, options, value, onChange })}>
         <AppText className="flex-1">{selectedLabel}</AppText>
         <Icon name="chevron-down" tone="content-secondary" size={18} />
       </Touchable>

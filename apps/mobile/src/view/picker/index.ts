@@ -1,2 +1,1 @@
 export { PickerSheet } from './ui/PickerSheet';
-export { SearchPickerSheet } from './ui/SearchPickerSheet';

@@ -7,12 +7,12 @@ import { useRates } from './rateStore';
 
 type HistoryQuery = UseQueryResult<RateHistoryPoint[]>;
 
-export function useRateHistoryQuery(dayCount: number): HistoryQuery {
+export function useRateHistoryQuery(dayCount: number, staleTime = HOUR_MS): HistoryQuery {
   const apiClient = useApiClient();
   return useQuery({
     queryKey: ['rate-history', dayCount],
     queryFn: () => getRateHistory(apiClient, dayCount),
-    staleTime: HOUR_MS,
+    staleTime,
     persister: persistUntilReplaced,
   });
 }

@@ -4,6 +4,7 @@ import { defineMessages } from '../defineMessages';
 export const form = defineMessages({
   es: {
     required: 'Falta este dato',
+    same_currency: 'Elige dos monedas distintas',
     control_character: 'Tiene un carácter invisible. Escríbelo de nuevo.',
     invalid_coordinates: 'Escríbelas así: 7.767, -72.225',
     outside_venezuela: 'Ese punto queda fuera de Venezuela',
@@ -23,6 +24,7 @@ export const form = defineMessages({
   },
   en: {
     required: 'This is required',
+    same_currency: 'Choose two different currencies',
     control_character: 'It has an invisible character. Type it again.',
     invalid_coordinates: 'Write them like this: 7.767, -72.225',
     outside_venezuela: 'That point is outside Venezuela',

@@ -21,3 +21,4 @@ export * from './station';
 export * from './storage';
 export * from './support';
 export * from './time';
+export * from './tools';

@@ -5,6 +5,7 @@ import { useToday } from '~/shared/clock';
 import { useFormatters, useTranslation } from '~/shared/i18n';
 import { Chip, ChipRow } from '~/shared/ui';
 import type { CalculatorRates } from '../model/useCalculatorRates';
+import { PastDateChip } from './PastDateChip';
 
 export function RateDateChips({ dateChoice }: Pick<CalculatorRates, 'dateChoice'>): ReactNode {
   const { t } = useTranslation();
@@ -31,6 +32,7 @@ export function RateDateChips({ dateChoice }: Pick<CalculatorRates, 'dateChoice'
     <ChipRow>
       {renderAdjacentChip('previous')}
       {renderAdjacentChip('next')}
+      <PastDateChip />
     </ChipRow>
   );
 }

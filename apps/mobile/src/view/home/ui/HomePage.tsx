@@ -5,6 +5,7 @@ import { settingsStore } from '~/shared/settings';
 import { EmptyState, OfflineNotice, QueryFallback, ScreenFrame, StorageNotice } from '~/shared/ui';
 import { RateBoard } from '~/widget/rate-board';
 import { HomeHeader } from './HomeHeader';
+import { ToolLinks } from './ToolLinks';
 
 export function HomePage(): ReactNode {
   const { t } = useTranslation();
@@ -35,6 +36,7 @@ export function HomePage(): ReactNode {
     <ScreenFrame isTab header={<HomeHeader />} onRefresh={query.refetch}>
       <StorageNotice store={settingsStore} />
       {renderRates()}
+      <ToolLinks />
     </ScreenFrame>
   );
 }

@@ -5,9 +5,16 @@ import { FlatList, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTranslation } from '~/shared/i18n';
 import { useGoBack } from '~/shared/lib/useGoBack';
-import { AppText, OptionRow, SheetHeader, TextField, usePickerStore } from '~/shared/ui';
+import {
+  AppText,
+  isSearchable,
+  OptionRow,
+  SheetHeader,
+  TextField,
+  usePickerStore,
+} from '~/shared/ui';
 
-export function PickerSheet({ isSearchable = false }: { isSearchable?: boolean }): ReactNode {
+export function PickerSheet(): ReactNode {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const goBack = useGoBack();
@@ -36,7 +43,7 @@ export function PickerSheet({ isSearchable = false }: { isSearchable?: boolean }
       ListHeaderComponent={
         <View className="pb-2">
           <SheetHeader title={request.title} />
-          {isSearchable && (
+          {isSearchable(request) && (
             <TextField
               label={t('common.search')}
               value={searchText}

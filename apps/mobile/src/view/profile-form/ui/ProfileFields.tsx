@@ -12,7 +12,7 @@ import { useTranslation } from '~/shared/i18n';
 import {
   FormTextField,
   SegmentedControl,
-  SelectField,
+  FormSelectField,
   SwitchRow,
   type TextFieldProps,
 } from '~/shared/ui';
@@ -22,9 +22,6 @@ export function ProfileFields({ types }: { types: PaymentType[] }): ReactNode {
   const { t } = useTranslation();
   const { value: type, onChange: setType } = useController<ProfileFormValues, 'type'>({
     name: 'type',
-  }).field;
-  const { value: currency, onChange: setCurrency } = useController<ProfileFormValues, 'currency'>({
-    name: 'currency',
   }).field;
   const { value: isInternational, onChange: setIsInternational } = useController<
     ProfileFormValues,
@@ -72,14 +69,13 @@ export function ProfileFields({ types }: { types: PaymentType[] }): ReactNode {
         )
       )}
       {type === 'transfer' && (
-        <SelectField
+        <FormSelectField
           label={t('payments.currency')}
           options={PROFILE_CURRENCIES.map((value) => ({
             value,
             label: t(`rates.currencies.${value}`),
           }))}
-          value={currency}
-          onChange={setCurrency}
+          name="currency"
         />
       )}
       <FormTextField name="label" label={t('payments.label')} hint={t('payments.labelHint')} />

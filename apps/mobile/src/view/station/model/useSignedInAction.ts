@@ -32,8 +32,9 @@ export function useSignedInAction(): ActionRunner {
   useFocusEffect(
     useCallback(() => {
       const action = interruptedAction.current;
+      if (!action || !sessionStore.getState().token) return;
       interruptedAction.current = null;
-      if (action && sessionStore.getState().token) mutate(action);
+      mutate(action);
     }, [sessionStore, mutate])
   );
 

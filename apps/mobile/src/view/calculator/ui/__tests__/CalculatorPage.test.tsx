@@ -4,6 +4,7 @@ import {
   expectClipboard,
   expectLabel,
   expectText,
+  fillField,
   pressControls,
   pressKeys,
   renderApp,
@@ -125,4 +126,31 @@ it('remembers the pair and the basis after a restart', async () => {
   await restartApp('/calculator');
 
   await expectText('1 EUR = 55,00 Bs · P2P estimado');
+});
+
+describe('with a past date', () => {
+  beforeEach(async () => {
+    await runFixture('storeOfficialRates', '2026-12-01', { USD_OFF: '36.5' });
+    await renderCalculator('10');
+    await pressControls('Otra fecha');
+    await fillField('Buscar', '01/12/2026');
+    await pressControls('1 dic 2026');
+  });
+
+  it("converts at that date's rate, and says that it is not today's", async () => {
+    await expectLabel('Resultado: 365,00 Bs');
+    await expectText('Usando la tasa del 1 dic 2026, no la de hoy.');
+  });
+
+  it("returns to today's rate in one tap", async () => {
+    await pressControls('Volver a la de hoy');
+
+    await expectLabel('Resultado: 400,00 Bs');
+  });
+
+  it("does not use today's P2P rate for a day without one", async () => {
+    await pressControls('P2P');
+
+    await expectText(/No tenemos la tasa P2P/);
+  });
 });

@@ -1,0 +1,2 @@
+export { ErrorBoundary } from '~/shared/ui';
+export { ChangePage as default } from '~/view/change';

@@ -1,0 +1,2 @@
+export { ErrorBoundary } from '~/shared/ui';
+export { CustomRateFormPage as default } from '~/view/custom-rates';

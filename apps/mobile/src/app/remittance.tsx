@@ -1,0 +1,2 @@
+export { ErrorBoundary } from '~/shared/ui';
+export { RemittancePage as default } from '~/view/remittance';

@@ -1,0 +1,1 @@
+export { ChangePage } from './ui/ChangePage';

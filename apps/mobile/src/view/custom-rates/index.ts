@@ -1,0 +1,2 @@
+export { CustomRatesPage } from './ui/CustomRatesPage';
+export { CustomRateFormPage } from './ui/CustomRateFormPage';

@@ -1,0 +1,1 @@
+export { HowToPayPage } from './ui/HowToPayPage';
