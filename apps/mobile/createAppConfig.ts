@@ -54,7 +54,7 @@ export function createAppConfig({
       ],
     },
     plugins: [
-      'expo-router',
+      ['expo-router', { sitemap: false }],
       ['expo-localization', { supportedLocales: ['es', 'en'] }],
       ['expo-secure-store', { faceIDPermission: false }],
       [

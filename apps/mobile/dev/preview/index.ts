@@ -10,17 +10,18 @@ import { browserTokenStorage } from './browserTokenStorage';
 import { fakeScanner } from './fakeScanner';
 import { fakeSharing } from './fakeSharing';
 import { readLocationParameters } from './readLocationParameters';
+import { withBrowserTheme } from './withBrowserTheme';
 
-registerRootComponent(
-  createRootComponent({
-    config: createDevelopmentConfig(window.location.hostname),
-    tokenStorage: browserTokenStorage,
-    MapView: GridMap,
-    scanner: fakeScanner,
-    sharing: fakeSharing,
-    push: createFakePush(),
-    backgroundTask: { setEnabled: async () => undefined },
-    billing: createFakeBilling(),
-    location: createFakeLocation(readLocationParameters(window.location.search)),
-  })
-);
+const Root = createRootComponent({
+  config: createDevelopmentConfig(window.location.hostname),
+  tokenStorage: browserTokenStorage,
+  MapView: GridMap,
+  scanner: fakeScanner,
+  sharing: fakeSharing,
+  push: createFakePush(),
+  backgroundTask: { setEnabled: async () => undefined },
+  billing: createFakeBilling(),
+  location: createFakeLocation(readLocationParameters(window.location.search)),
+});
+
+registerRootComponent(withBrowserTheme(Root));

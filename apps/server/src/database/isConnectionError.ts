@@ -3,7 +3,7 @@ const CODE_PATTERN =
   /^((08|53|57)\w{3}|ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|EHOSTUNREACH|ENOTFOUND|EAI_AGAIN)$/;
 // pg raises these errors without a code.
 const MESSAGE_PATTERN =
-  /^Connection terminated|timeout exceeded when trying to connect|is not queryable/;
+  /^Connection terminated|timeout exceeded when trying to connect|is not queryable|^Query read timeout/;
 
 export function isConnectionError(error: unknown): boolean {
   if (!(error instanceof Error)) return false;

@@ -13,6 +13,8 @@ export async function openPool(databaseUrl: string, logger: Logger): Promise<Poo
     connectionString: databaseUrl,
     connectionTimeoutMillis: 5000,
     keepAlive: true,
+    // Frees a connection whose packets are silently dropped.
+    query_timeout: 30_000,
   });
   // An `error` event without a listener ends the process. The pool listens to idle clients only.
   pool.on('error', (error) => logger.debug({ err: error }, 'Idle database client removed'));

@@ -9,11 +9,14 @@ export async function runTransaction<Result>(
     await client.query('BEGIN');
     const result = await runQueries(client);
     await client.query('COMMIT');
+    client.release();
     return result;
   } catch (error) {
-    await client.query('ROLLBACK');
+    // A client whose rollback fails can still be in the transaction, so it is destroyed.
+    await client.query('ROLLBACK').then(
+      () => client.release(),
+      () => client.release(true)
+    );
     throw error;
-  } finally {
-    client.release();
   }
 }

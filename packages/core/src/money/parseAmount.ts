@@ -54,7 +54,7 @@ export function parseAmount(
   const decimalIndex = findDecimalIndex(numberText, language, isMeasurement);
   const integerText = decimalIndex < 0 ? numberText : numberText.slice(0, decimalIndex);
   const fractionText = decimalIndex < 0 ? '' : numberText.slice(decimalIndex + 1);
-  const isIntegerValid = /^(\d*|[1-9]\d{0,2}([.,\s])\d{3}(\2\d{3})*)$/.test(integerText);
+  const isIntegerValid = /^(\d*|[1-9]\d*([.,\s])\d{3}(\2\d{3})*)$/.test(integerText);
   if (!isIntegerValid || !/^\d*$/.test(fractionText) || !/\d/.test(numberText)) {
     return { isValid: false, error: 'invalid' };
   }

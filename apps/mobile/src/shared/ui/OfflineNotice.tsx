@@ -1,16 +1,17 @@
+import { useNetInfo } from '@react-native-community/netinfo';
+import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from '../i18n';
 import { Notice } from './Notice';
 
-/** Appears above cached data while its query fails. Unlike NetInfo, a failed request is never wrong. */
-export function OfflineNotice({
-  query,
-}: {
-  query: { failureCount: number; isError: boolean };
-}): ReactNode {
+/** Appears above cached data while the phone is offline, or the query's last request failed. */
+export function OfflineNotice({ query }: { query: UseQueryResult }): ReactNode {
   const { t } = useTranslation();
-  if (!query.isError && query.failureCount === 0) return null;
+  const isDisconnected = useNetInfo().isConnected === false;
+  const hasFailed = query.failureCount > 0 || query.errorUpdatedAt > query.dataUpdatedAt;
   return (
-    <Notice tone="content-secondary" icon="cloud-offline-outline" message={t('common.offline')} />
+    (isDisconnected || hasFailed) && (
+      <Notice tone="content-secondary" icon="cloud-offline-outline" message={t('common.offline')} />
+    )
   );
 }

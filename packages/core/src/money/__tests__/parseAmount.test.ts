@@ -21,6 +21,7 @@ it.each([
   [',5', '0.5', '0.5'],
   ['12,', '12', '12'],
   ['007', '7', '7'],
+  ['1000.000', '1000000', '1000'],
 ])('parses %s as %s in Spanish and %s in English', (text, spanishAmount, englishAmount) => {
   expect(parseAmount(text, 'es')).toEqual({ isValid: true, amount: spanishAmount });
   expect(parseAmount(text, 'en')).toEqual({ isValid: true, amount: englishAmount });
@@ -31,7 +32,6 @@ it.each([
   ['abc', 'invalid'],
   ['1e5', 'invalid'],
   ['10 20', 'invalid'],
-  ['1234.567', 'invalid'],
   ['5 mil', 'invalid'],
   ['1'.repeat(65), 'invalid'],
   ['-5', 'not_positive'],
