@@ -20,7 +20,7 @@ module.exports = {
       ),
     },
     // No line heights: a fixed one clips text at large system font sizes.
-    fontSize: { display: '30px', title: '24px', heading: '18px', body: '16px', caption: '14px' },
+    fontSize: require('./src/shared/theme/fontSizes.json'),
     extend: { fontFamily: { mono: 'IBMPlexMono_600SemiBold' } },
   },
   plugins: [

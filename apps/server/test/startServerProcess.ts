@@ -1,8 +1,14 @@
 import { spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import { createInterface } from 'node:readline';
-import { fileURLToPath } from 'node:url';
+import rootPackage from '../../../package.json';
 import { DEVELOPMENT_ENVIRONMENT, getSourceEnvironment } from '../dev/environment';
+
+// The arguments of `npm start`, without a developer's .env file.
+const NODE_ARGUMENTS = rootPackage.scripts.start
+  .split(' ')
+  .slice(1)
+  .filter((argument) => !argument.startsWith('--env-file'));
 
 export interface ServerProcess {
   url: string;
@@ -17,20 +23,17 @@ export async function startServerProcess(
   sourceOrigin: string,
   environment: NodeJS.ProcessEnv = {}
 ): Promise<ServerProcess> {
-  const child = spawn(
-    process.execPath,
-    ['--import', 'tsx', fileURLToPath(new URL('../src/main.ts', import.meta.url))],
-    {
-      env: {
-        ...DEVELOPMENT_ENVIRONMENT,
-        ...getSourceEnvironment(sourceOrigin),
-        DATABASE_URL: databaseUrl,
-        PORT: '0',
-        ...environment,
-      },
-      stdio: ['ignore', 'pipe', 'inherit'],
-    }
-  );
+  const child = spawn(process.execPath, NODE_ARGUMENTS, {
+    env: {
+      ...DEVELOPMENT_ENVIRONMENT,
+      ...getSourceEnvironment(sourceOrigin),
+      DATABASE_URL: databaseUrl,
+      PORT: '0',
+      ...environment,
+    },
+    cwd: new URL('../../..', import.meta.url),
+    stdio: ['ignore', 'pipe', 'inherit'],
+  });
   const exited = once(child, 'exit');
   const [firstLogLine] = await Promise.race([
     once(createInterface(child.stdout), 'line'),

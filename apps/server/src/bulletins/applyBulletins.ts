@@ -30,12 +30,10 @@ export async function applyBulletins(
   stations: StationRecord[],
   now: Date
 ): Promise<StationRecord[]> {
-  const areaCodes = new Set(
-    stations.flatMap(({ municipality }) => [municipality, getStateCode(municipality)])
-  );
+  const municipalityCodes = [...new Set(stations.map(({ municipality }) => municipality))];
   const bulletins = await selectBulletinsInForce(
     client,
-    [...areaCodes],
+    [...municipalityCodes, ...municipalityCodes.map(getStateCode)],
     stations.map(({ id }) => id),
     now
   );

@@ -4,6 +4,7 @@ import {
   resolveStatus,
   summarizeQueue,
   type Closure,
+  type QueueSummary,
   type Station,
   type StationDetail,
 } from '@morocota/core';
@@ -11,7 +12,7 @@ import { applyBulletins } from '../bulletins/applyBulletins';
 import type { Queryable } from '../database/pool';
 import { createNotFoundError } from '../http/HttpError';
 import { selectActiveClosures, type ClosureRecord } from './queries/closureReports';
-import { selectLatestVotes, type StationVote } from './queries/queueVotes';
+import { selectLatestVotes } from './queries/queueVotes';
 import { selectStations, type StationRecord } from './queries/stations';
 
 // Five decimals are about one metre, and shorten the country-wide list.
@@ -31,12 +32,31 @@ function buildClosure({ id, reason, createdAt, expiresAt }: ClosureRecord): Clos
   return { id, reason, createdAt: createdAt.toISOString(), expiresAt: expiresAt.toISOString() };
 }
 
-function buildStationDetail(
-  record: StationRecord,
-  votes: StationVote[],
-  closures: Closure[],
+interface LiveStation {
+  record: StationRecord;
+  queue: QueueSummary;
+  closures: Closure[];
+}
+
+async function loadLiveState(
+  client: Queryable,
+  records: StationRecord[],
   now: Date
-): StationDetail {
+): Promise<LiveStation[]> {
+  const stationIds = records.map((record) => record.id);
+  const [currentRecords, votes, closures] = await Promise.all([
+    applyBulletins(client, records, now),
+    selectLatestVotes(client, stationIds, getQueueCutoff(now)).then(groupByStationId),
+    selectActiveClosures(client, stationIds, now).then(groupByStationId),
+  ]);
+  return currentRecords.map((record) => ({
+    record,
+    queue: summarizeQueue(votes.get(record.id) ?? []),
+    closures: closures.get(record.id)?.map(buildClosure) ?? [],
+  }));
+}
+
+function buildStation({ record, queue, closures }: LiveStation, now: Date): Station {
   const validUntil = record.validUntil?.toISOString() ?? null;
   const closedUntil = getClosedUntil(closures.map((closure) => closure.expiresAt));
   const { status, baseStatus } = resolveStatus(
@@ -55,31 +75,8 @@ function buildStationDetail(
     validUntil,
     closedUntil,
     updatedAt: record.statusUpdatedAt.toISOString(),
-    queue: summarizeQueue(votes),
-    sourcePost: record.sourcePost,
-    closures,
+    queue: { level: queue.level, votes: queue.votes, lastVoteAt: queue.lastVoteAt },
   };
-}
-
-async function addLiveState(
-  client: Queryable,
-  records: StationRecord[],
-  now: Date
-): Promise<StationDetail[]> {
-  const stationIds = records.map((record) => record.id);
-  const [stations, votes, closures] = await Promise.all([
-    applyBulletins(client, records, now),
-    selectLatestVotes(client, stationIds, getQueueCutoff(now)).then(groupByStationId),
-    selectActiveClosures(client, stationIds, now).then(groupByStationId),
-  ]);
-  return stations.map((record) =>
-    buildStationDetail(
-      record,
-      votes.get(record.id) ?? [],
-      closures.get(record.id)?.map(buildClosure) ?? [],
-      now
-    )
-  );
 }
 
 export async function loadStations(
@@ -88,12 +85,7 @@ export async function loadStations(
   now: Date
 ): Promise<Station[]> {
   const records = await selectStations(client, { municipality }, { hasDetails: false });
-  return (await addLiveState(client, records, now)).map(
-    ({ sourcePost, closures, queue, ...station }) => ({
-      ...station,
-      queue: { level: queue.level, votes: queue.votes, lastVoteAt: queue.lastVoteAt },
-    })
-  );
+  return (await loadLiveState(client, records, now)).map((station) => buildStation(station, now));
 }
 
 export async function loadStationDetail(
@@ -101,7 +93,8 @@ export async function loadStationDetail(
   id: string,
   now: Date
 ): Promise<StationDetail> {
-  const [station] = await addLiveState(client, await selectStations(client, { id }), now);
+  const [station] = await loadLiveState(client, await selectStations(client, { id }), now);
   if (!station) throw createNotFoundError('station', id);
-  return station;
+  const { record, queue, closures } = station;
+  return { ...buildStation(station, now), queue, sourcePost: record.sourcePost, closures };
 }

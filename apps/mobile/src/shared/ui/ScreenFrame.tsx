@@ -43,6 +43,7 @@ export function ScreenFrame({
           bottomOffset={footerSize.height + FOCUSED_FIELD_MARGIN}
           contentContainerStyle={{ flexGrow: 1 }}
           keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="on-drag"
           refreshControl={refreshControl}>
           <View className="grow gap-3 px-5 pb-5 pt-1">{children}</View>
         </KeyboardAwareScrollView>

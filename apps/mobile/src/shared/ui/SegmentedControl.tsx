@@ -18,24 +18,23 @@ export function SegmentedControl<Value extends string | number>({
   onChange,
 }: SegmentedControlProps<Value>): ReactNode {
   return (
-    <View className="flex-row rounded-3xl bg-control" role="radiogroup" aria-label={label}>
+    <View
+      className="flex-row flex-wrap rounded-3xl bg-control"
+      role="radiogroup"
+      aria-label={label}>
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
           <Touchable
             key={option.value}
-            className="shrink grow p-1"
+            className="grow p-1"
             role="radio"
             aria-label={option.label}
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}>
             <View
               className={`grow items-center justify-center rounded-[20px] px-1.5 ${isSelected ? 'bg-content' : 'bg-control'}`}>
-              <AppText
-                variant="label"
-                tone={isSelected ? 'canvas' : 'content-secondary'}
-                numberOfLines={1}
-                adjustsFontSizeToFit>
+              <AppText variant="label" tone={isSelected ? 'canvas' : 'content-secondary'}>
                 {option.label}
               </AppText>
             </View>

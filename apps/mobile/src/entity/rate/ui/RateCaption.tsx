@@ -27,10 +27,10 @@ export function RateCaption({
   return (
     <View
       className={`flex-row flex-wrap items-center gap-x-2 gap-y-1 ${isCentered ? 'justify-center' : ''}`}>
+      {description.isStale && <StaleBadge />}
       <AppText variant="caption" className="shrink">
         {description.text}
       </AppText>
-      {description.isStale && <StaleBadge />}
     </View>
   );
 }

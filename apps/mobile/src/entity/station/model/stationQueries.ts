@@ -47,11 +47,32 @@ export function useStationsQuery(
   });
 }
 
+/** Copies a fresh station into the cached lists, which spares downloading them again after a vote. */
+function updateCachedLists(
+  queryClient: QueryClient,
+  { sourcePost, closures, ...station }: StationDetail
+): void {
+  for (const queryKey of [
+    ['stations', null],
+    ['stations', station.municipality],
+  ]) {
+    queryClient.setQueryData<Station[]>(
+      queryKey,
+      (stations) => stations?.map((entry) => (entry.id === station.id ? station : entry)),
+      { updatedAt: queryClient.getQueryState(queryKey)?.dataUpdatedAt }
+    );
+  }
+}
+
 export function useStationQuery(stationId: string): UseQueryResult<StationDetail> {
   const apiClient = useApiClient();
   return useQuery({
     queryKey: ['station', stationId],
-    queryFn: () => getStation(apiClient, stationId),
+    async queryFn({ client }) {
+      const station = await getStation(apiClient, stationId);
+      updateCachedLists(client, station);
+      return station;
+    },
     staleTime: DETAIL_POLL_INTERVAL_MS / 2,
     refetchInterval: DETAIL_POLL_INTERVAL_MS,
     persister: persistForSevenDays,
@@ -59,8 +80,6 @@ export function useStationQuery(stationId: string): UseQueryResult<StationDetail
   });
 }
 
-/** Leaves the country-wide list alone, because it is too large to download after each vote. */
-export function invalidateStation(queryClient: QueryClient, { id, municipality }: Station): void {
+export function invalidateStation(queryClient: QueryClient, { id }: Station): void {
   void queryClient.invalidateQueries({ queryKey: ['station', id] });
-  void queryClient.invalidateQueries({ queryKey: ['stations', municipality] });
 }

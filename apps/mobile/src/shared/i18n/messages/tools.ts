@@ -29,7 +29,7 @@ export const tools = defineMessages({
       title: 'Pago mixto y vuelto',
       shortTitle: 'Vuelto',
       paid: 'Lo que se entregó',
-      paidIn: 'Entregado en {{currency}}',
+      paidIn: 'Pagó en {{currency}}',
       thirdCurrency: 'Tercera moneda',
       statuses: { remaining: 'Falta por pagar', change: 'Vuelto', settled: 'Pago exacto' },
       or: 'o {{amount}}',

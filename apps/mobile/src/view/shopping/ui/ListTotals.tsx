@@ -44,7 +44,7 @@ export function ListTotals({ items, budget, selection }: ListTotalsProps): React
   return (
     <View className="gap-1 rounded-2xl bg-card px-4 py-3">
       <View className="flex-row items-center gap-2">
-        <View className="max-w-[40%]">
+        <View className="max-w-[45%]">
           <RateChip
             selection={selection}
             onChange={(rateChoice) => updateShoppingList({ rateChoice })}

@@ -100,7 +100,7 @@ export function StationMapPage(): ReactNode {
       </View>
       {renderStations()}
       <AppText variant="caption" className="px-5 py-1.5">
-        {t('station.credit')}
+        © OpenStreetMap
       </AppText>
     </Screen>
   );

@@ -16,7 +16,7 @@ beforeEach(() => runFixture('storeExampleRates'));
 async function payInDollars(paidAmount: string) {
   await renderApp({ url: '/change', stores: SAMPLE_STORES });
   await fillField('Precio', '23,40');
-  await fillField('Entregado en USD', paidAmount);
+  await fillField('Pagó en USD', paidAmount);
 }
 
 it('shows the change as dollars, or as whole dollars and bolívares', async () => {
@@ -38,7 +38,7 @@ it('opens the charge screen with the remainder', async () => {
 it('shows no balance while an amount is invalid', async () => {
   await payInDollars('20');
 
-  await fillField('Entregado en Bs', '1.2.3');
+  await fillField('Pagó en Bs', '1.2.3');
 
   await expectNoText('Falta por pagar');
 });

@@ -82,3 +82,15 @@ it('falls back to the grid when the native map does not load within 10 seconds',
     await screen.findByTestId('grid-map', {}, { timeout: 30_000, interval: 500 })
   ).toBeOnTheScreen();
 });
+
+it('updates the country-wide summary from a station that was opened', async () => {
+  await renderApp({ url: '/map', settings: { isStationListPreferred: true } });
+  await expectLabel('Activas: 2');
+  await runFixture('storeStation', { id: '2', status: 'out_of_service' });
+
+  await pressControls('E/S Cerca');
+  await screen.findByText('Votar la cola');
+  await pressControls('Atrás');
+
+  await expectLabel('Activas: 1');
+});
