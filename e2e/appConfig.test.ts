@@ -62,3 +62,16 @@ it.each([
 ])('refuses to build with %j', (environment, variableName) => {
   expect(() => parseBuildEnvironment(environment)).toThrow(variableName);
 });
+
+it.each([
+  ['apps/mobile', false],
+  ['apps/mobile/dev', true],
+])('links the development client into %s: %s', async (cwd, expected) => {
+  const { stdout: modulesJson } = await promisify(execFile)(
+    'npx',
+    ['expo-modules-autolinking', 'resolve', '--platform', 'android', '--json'],
+    { cwd }
+  );
+
+  expect(modulesJson.includes('expo-dev-launcher')).toBe(expected);
+});

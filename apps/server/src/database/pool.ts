@@ -23,15 +23,11 @@ export async function openPool(databaseUrl: string, logger: Logger): Promise<Poo
   });
 
   try {
-    await checkConnection(pool);
+    await pool.query('SELECT 1');
   } catch (error) {
     await pool.end();
     const { message, code } = error as NodeJS.ErrnoException;
     throw new InputError(`Cannot connect to PostgreSQL at DATABASE_URL: ${message || code}`);
   }
   return pool;
-}
-
-export async function checkConnection(client: Queryable): Promise<void> {
-  await client.query('SELECT 1');
 }

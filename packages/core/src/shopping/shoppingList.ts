@@ -2,7 +2,6 @@ import { z } from 'zod';
 import { positiveDecimalSchema } from '../api';
 
 export const PRICE_CURRENCIES = ['USD', 'VES', 'COP'] as const;
-export type PriceCurrency = (typeof PRICE_CURRENCIES)[number];
 export const QUANTITY_UNITS = ['unit', 'kg'] as const;
 export const MAX_ITEM_NAME_LENGTH = 80;
 

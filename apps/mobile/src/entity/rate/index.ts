@@ -14,8 +14,7 @@ export {
   useRatesQuery,
 } from './model/rateStore';
 export { useDailyHistory } from './model/useRateHistoryQuery';
-export { useRateDescription } from './model/useRateDescription';
-export { useFixedRateSnapshot, useRateSnapshot, type RateSnapshot } from './model/useRateSnapshot';
+export { useFixedRateSnapshot, useRateSnapshot } from './model/useRateSnapshot';
 export { RateCaption } from './ui/RateCaption';
 export { RateChip, type RateControlProps } from './ui/RateChip';
 export { StaleBadge } from './ui/StaleBadge';

@@ -14,8 +14,6 @@ export const calculator = defineMessages({
     notToday: 'Usando la tasa del {{date}}, no la de hoy.',
     useToday: 'Volver a la de hoy',
     dateTitle: 'Tasa de otra fecha',
-    previousMonth: 'Mes anterior',
-    nextMonth: 'Mes siguiente',
     keys: {
       separator: 'Coma decimal',
       add: 'Sumar',
@@ -38,8 +36,6 @@ export const calculator = defineMessages({
     notToday: 'Using the rate of {{date}}, not today’s.',
     useToday: 'Back to today’s',
     dateTitle: 'Rate on another date',
-    previousMonth: 'Previous month',
-    nextMonth: 'Next month',
     keys: {
       separator: 'Decimal point',
       add: 'Add',

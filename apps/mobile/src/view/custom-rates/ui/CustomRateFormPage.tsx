@@ -1,10 +1,10 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { createCustomRateFormSchema, formatAmountInput } from '@morocota/core';
 import { useState, type ReactNode } from 'react';
 import { FormProvider, useController, useForm } from 'react-hook-form';
 import { customRateStore } from '~/entity/rate';
 import { getNow } from '~/shared/clock';
 import { useFormatters, useTranslation } from '~/shared/i18n';
+import { createZodResolver } from '~/shared/lib/createZodResolver';
 import { useEntryId } from '~/shared/lib/useEntryId';
 import { useRegionFeatures } from '~/shared/location';
 import { upsertById } from '~/shared/storage';
@@ -28,7 +28,7 @@ export function CustomRateFormPage(): ReactNode {
     customRateStore.getValue().find((candidate) => candidate.id === id)
   );
   const form = useForm({
-    resolver: zodResolver(createCustomRateFormSchema(language)),
+    resolver: createZodResolver(createCustomRateFormSchema(language)),
     defaultValues: {
       name: rate?.name ?? '',
       baseCurrency: rate?.baseCurrency ?? 'USD',

@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import {
   findBank,
   isNewProfileInternational,
@@ -12,6 +11,7 @@ import { FormProvider, useForm } from 'react-hook-form';
 import { saveProfile, usePaymentTypes, useProfiles } from '~/entity/payment-profile';
 import { getNow } from '~/shared/clock';
 import { useTranslation } from '~/shared/i18n';
+import { createZodResolver } from '~/shared/lib/createZodResolver';
 import { useEntryId } from '~/shared/lib/useEntryId';
 import { useDeviceCountry } from '~/shared/location';
 import { useSetting } from '~/shared/settings';
@@ -37,7 +37,7 @@ export function ProfileFormPage(): ReactNode {
   const [profile] = useState(useProfiles().find((candidate) => candidate.id === id));
   const international = isNewProfileInternational(useDeviceCountry(), useSetting('region'));
   const form = useForm({
-    resolver: zodResolver(profileFormSchema),
+    resolver: createZodResolver(profileFormSchema),
     mode: 'onTouched',
     defaultValues: profile ?? { ...EMPTY_FIELDS, type: types[0], international },
   });

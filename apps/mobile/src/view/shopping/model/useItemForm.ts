@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import {
   createItemFormSchema,
   formatAmountInput,
@@ -8,13 +7,14 @@ import {
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { shoppingStore } from '~/entity/shopping-item';
 import { useFormatters } from '~/shared/i18n';
+import { createZodResolver } from '~/shared/lib/createZodResolver';
 
 export function useItemForm(item?: ItemFields): UseFormReturn<ItemFormValues, unknown, ItemFields> {
   const { language } = useFormatters();
   // A shop prices everything in one currency, so a new item starts with that of the last one.
   const lastCurrency = shoppingStore.useValue().items.at(-1)?.currency ?? 'USD';
   return useForm({
-    resolver: zodResolver(createItemFormSchema(language)),
+    resolver: createZodResolver(createItemFormSchema(language)),
     defaultValues: {
       name: item?.name ?? '',
       unit: item?.unit ?? 'unit',

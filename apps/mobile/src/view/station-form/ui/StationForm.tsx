@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { BASE_STATUSES, type Station, type StationEdit } from '@morocota/core';
 import type { ReactNode } from 'react';
 import { Controller, FormProvider, useForm, useWatch } from 'react-hook-form';
@@ -7,6 +6,7 @@ import { getValidUntil, postStation, putStation, useOperatorMutation } from '~/e
 import { FuelChips } from '~/entity/station';
 import { useToday } from '~/shared/clock';
 import { useTranslation } from '~/shared/i18n';
+import { createZodResolver } from '~/shared/lib/createZodResolver';
 import {
   Button,
   ErrorNotice,
@@ -23,7 +23,7 @@ export function StationForm({ station }: { station?: Station }): ReactNode {
   const today = useToday();
   const municipalityOptions = buildMunicipalityOptions(useMunicipalitiesQuery().data);
   const form = useForm({
-    resolver: zodResolver(stationFormSchema),
+    resolver: createZodResolver(stationFormSchema),
     defaultValues: {
       name: station?.name ?? '',
       municipality: station?.municipality ?? '',
