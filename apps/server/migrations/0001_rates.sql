@@ -6,6 +6,8 @@ CREATE TABLE official_rates (
   ves_per_unit numeric NOT NULL CHECK (ves_per_unit > 0),
   -- 'derived' is a peso rate computed from the last known pesos per dollar.
   origin text NOT NULL CHECK (origin IN ('page', 'workbook', 'derived')),
+  -- The workbook value that a correction on the page replaced. A workbook cannot restore it.
+  superseded_ves_per_unit numeric,
   PRIMARY KEY (code, value_date)
 );
 

@@ -5,7 +5,7 @@ import { createResponseCache } from '../http/responseCache';
 import { selectMunicipalities } from './queries';
 
 export function createMunicipalitiesRouter({ pool, config }: Dependencies): Router {
-  const getCachedJson = createResponseCache(config.responseCacheTtlMs, 'public, max-age=86400');
+  const getCachedJson = createResponseCache(config.responseCacheTtlMs, 'no-cache');
   return Router().get('/municipalities', async (request, response) => {
     sendEncodedJson(
       request,

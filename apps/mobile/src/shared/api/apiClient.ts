@@ -2,7 +2,6 @@ import { apiErrorBodySchema, SECOND_MS } from '@morocota/core';
 import { create as createAxios, type AxiosRequestConfig } from 'axios';
 import { createContext } from 'react';
 import { z } from 'zod';
-import { recordServerTime } from '../clock';
 import { useRequiredContext } from '../lib/useRequiredContext';
 import type { SessionStore } from '../session';
 import { ApiError } from './ApiError';
@@ -16,7 +15,8 @@ export interface ApiClient {
   /** Resolves to the validated body, or rejects with an `ApiError`. */
   sendRequest<Body>(
     request: Pick<AxiosRequestConfig, 'method' | 'url' | 'params' | 'data'>,
-    bodySchema: z.ZodType<Body>
+    bodySchema: z.ZodType<Body>,
+    onDateHeader?: (dateHeader: string) => void
   ): Promise<Body>;
 }
 
@@ -29,7 +29,7 @@ export function createApiClient(baseUrl: string, sessionStore?: SessionStore): A
   });
 
   return {
-    async sendRequest(request, bodySchema) {
+    async sendRequest(request, bodySchema, onDateHeader) {
       const token = sessionStore?.getState().token;
       const response = await httpClient
         .request({ ...request, headers: token ? { Authorization: `Bearer ${token}` } : {} })
@@ -42,7 +42,7 @@ export function createApiClient(baseUrl: string, sessionStore?: SessionStore): A
 
       const body = response.status < 300 ? bodySchema.safeParse(response.data) : null;
       if (body?.success) {
-        recordServerTime(String(response.headers.date));
+        onDateHeader?.(String(response.headers.date));
         return body.data;
       }
 

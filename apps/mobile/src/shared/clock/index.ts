@@ -32,7 +32,9 @@ clockReadingStore.useStore.subscribe((state, previousState) => {
 
 export function recordServerTime(dateHeader: string): void {
   const serverTimeMs = Date.parse(dateHeader);
-  if (Number.isNaN(serverTimeMs)) return;
+  // The phone's HTTP cache replays a response with its original Date, which is no longer the time.
+  if (Number.isNaN(serverTimeMs) || serverTimeMs === clockReadingStore.getValue()?.serverTimeMs)
+    return;
   void clockReadingStore.updateValue(() => ({ serverTimeMs, deviceTimeMs: Date.now() }));
 }
 

@@ -24,12 +24,19 @@ export async function upsertOfficialRates(
   rows: OfficialRateRow[]
 ): Promise<void> {
   await client.query(
-    `INSERT INTO official_rates (code, value_date, ves_per_unit, origin, entered_at)
+    `INSERT INTO official_rates AS stored (code, value_date, ves_per_unit, origin, entered_at)
      SELECT * FROM json_to_recordset($1) AS input (
        code text, "valueDate" date, "vesPerUnit" numeric, origin text, "enteredAt" timestamptz)
      ON CONFLICT (code, value_date) DO UPDATE SET
-       ves_per_unit = excluded.ves_per_unit, origin = excluded.origin, entered_at = excluded.entered_at
-     WHERE excluded.origin <> 'manual' OR official_rates.origin = 'manual'`,
+       ves_per_unit = excluded.ves_per_unit, origin = excluded.origin, entered_at = excluded.entered_at,
+       superseded_ves_per_unit = CASE
+         WHEN stored.origin = 'workbook' AND excluded.origin <> 'workbook'
+         THEN nullif(stored.ves_per_unit, excluded.ves_per_unit)
+         ELSE stored.superseded_ves_per_unit END
+     WHERE CASE excluded.origin
+       WHEN 'manual' THEN stored.origin = 'manual'
+       WHEN 'workbook' THEN excluded.ves_per_unit IS DISTINCT FROM stored.superseded_ves_per_unit
+       ELSE true END`,
     [JSON.stringify(rows)]
   );
 }

@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { findMentionedStations } from '../bulletin';
 
@@ -11,4 +12,15 @@ it.each([
   ['Estación de servicio', 0],
 ])('matches %s %i times', (name, expectedCount) => {
   expect(findMentionedStations([{ name }], POST)).toHaveLength(expectedCount);
+});
+
+it('finds a name between any two texts', () => {
+  const textArbitrary = fc.string({ unit: 'grapheme' });
+  fc.assert(
+    fc.property(textArbitrary, textArbitrary, (prefix, suffix) => {
+      expect(
+        findMentionedStations([{ name: 'E/S El Cují' }], `${prefix} el cuji ${suffix}`)
+      ).toHaveLength(1);
+    })
+  );
 });

@@ -1,4 +1,4 @@
-import { Stack } from 'expo-router';
+import { router, Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useAccountQuery } from '~/entity/account';
 import { useTranslation } from '~/shared/i18n';
@@ -14,7 +14,11 @@ export function OperatorLayout(): ReactNode {
       {query.isEnabled && !query.data ? (
         <QueryFallback query={query} />
       ) : (
-        <EmptyState icon="lock-closed-outline" title={t('errors.forbidden')} />
+        <EmptyState
+          icon="lock-closed-outline"
+          title={t('errors.forbidden')}
+          action={{ label: t('account.signIn'), onPress: () => router.navigate('/sign-in') }}
+        />
       )}
     </Screen>
   );

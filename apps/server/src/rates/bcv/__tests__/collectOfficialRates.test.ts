@@ -128,3 +128,11 @@ it.each(SOURCE_FAULTS)('keeps the rates and their fetchedAt when BCV $name', asy
     fault.expectedError
   );
 });
+
+it('keeps a correction after the page moves on, although the workbook still has the old value', async () => {
+  await collectFrom(createBcv({ ...TODAY, USD: '493.3765' }, [[TODAY]]));
+
+  await collectFrom(createBcv({ ...TODAY, valueDate: '2026-05-07' }, [[TODAY]]));
+
+  expect((await loadRateTable()).USD_OFF).toBe('493.3765');
+});

@@ -1,5 +1,7 @@
+import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { binance } from '../binance';
+import { bybit } from '../bybit';
 import { okx } from '../okx';
 import { getBookPrice } from '../quote';
 
@@ -33,5 +35,24 @@ it('discards a paid Binance ad', () => {
 it('rejects an OKX reply with an error code', () => {
   expect(() => okx.parsePrices({ code: 17007, data: { buy: [], sell: [] } }, 'ask')).toThrow(
     'code'
+  );
+});
+
+it.each([
+  ['binance', binance, (ads) => ({ code: '000000', data: ads.map((adv) => ({ adv })) })],
+  ['okx', okx, (sell) => ({ code: 0, data: { sell } })],
+  ['bybit', bybit, (items) => ({ ret_code: 0, result: { items } })],
+])('%s returns only the valid prices among arbitrary ads', (_name, platform, buildReply) => {
+  const invalidPrice = fc.oneof(
+    fc.integer(),
+    fc.constantFrom(null, '0', '-1', '1.006,03'),
+    fc.lorem()
+  );
+  fc.assert(
+    fc.property(fc.array(fc.record({ price: invalidPrice })), (invalidAds) => {
+      expect(
+        platform.parsePrices(buildReply([...invalidAds, { price: '745.000' }]), 'ask')
+      ).toEqual(['745.000']);
+    })
   );
 });

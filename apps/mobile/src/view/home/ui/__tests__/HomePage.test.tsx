@@ -211,3 +211,15 @@ describe('the rate detail sheet', () => {
     await expectLabel('Resultado: 500,00 Bs');
   });
 });
+
+it('does not take the time from a response that an HTTP cache replays', async () => {
+  await renderHome();
+  // The server's clock is fixed, so its next response repeats the Date header.
+  shiftDeviceClock(HOUR_MS);
+  await runFixture('storeOfficialRates', '2027-01-08', { EUR: '45' });
+
+  await restartApp();
+
+  await expectText('45,00');
+  expect(screen.getAllByText('Desactualizada')).toHaveLength(6);
+});
