@@ -92,7 +92,7 @@ export const tools = defineMessages({
       missingP2p: 'Without the P2P rate we cannot compare what each option costs you.',
     },
     change: {
-      title: 'Mixed payment and change',
+      title: 'Payment and change',
       shortTitle: 'Change',
       paid: 'Handed over',
       paidIn: 'Paid in {{currency}}',

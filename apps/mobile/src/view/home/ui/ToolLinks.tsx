@@ -18,7 +18,7 @@ export function ToolLinks(): ReactNode {
       {TOOLS.map(({ url, icon, labelKey }) => (
         <Touchable
           key={url}
-          className="grow basis-2/5 flex-row items-center gap-2 rounded-2xl bg-card py-4 pl-4 pr-1"
+          className="grow basis-2/5 flex-row items-center gap-2 rounded-2xl bg-card py-4 pl-3 pr-1"
           onPress={() => router.navigate(url)}>
           <Icon name={icon} tone="accent" />
           <AppText variant="label" className="shrink">

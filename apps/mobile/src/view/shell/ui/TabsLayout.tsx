@@ -38,7 +38,8 @@ export function TabsLayout(): ReactNode {
         headerShown: false,
         tabBarInactiveTintColor: colors['content-secondary'],
         tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
-        tabBarLabelStyle: { fontSize: 12 },
+        // The negative margin gives the label the item's padding, which a 320-point screen needs.
+        tabBarLabelStyle: { fontSize: 11, marginHorizontal: -5, maxWidth: '120%' },
         // Five scaled labels do not fit a 320-point screen.
         tabBarAllowFontScaling: false,
       }}>
