@@ -1,5 +1,6 @@
-import { act } from '@testing-library/react-native';
+import { act, waitFor } from '@testing-library/react-native';
 import { AppState } from 'react-native';
+import { clockReadingStore } from '~/shared/clock';
 import { runFixture } from './setUpServer';
 
 const getSystemTime = Date.now;
@@ -17,6 +18,8 @@ export async function setTime(instant: string) {
 }
 
 export async function advanceTime(durationMs: number) {
+  // A launch response that arrived later would set the app's clock back.
+  await waitFor(() => expect(clockReadingStore.getValue()).not.toBeNull());
   shiftDeviceClock(durationMs);
   await runFixture('advanceServerTime', durationMs);
 }
