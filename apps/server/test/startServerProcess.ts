@@ -4,10 +4,10 @@ import { createInterface } from 'node:readline';
 import rootPackage from '../../../package.json';
 import { DEVELOPMENT_ENVIRONMENT, getSourceEnvironment } from '../dev/environment';
 
-// The arguments of `npm start`, without a developer's .env file.
+// The arguments after `exec node` in `npm start`, without a developer's .env file.
 const NODE_ARGUMENTS = rootPackage.scripts.start
   .split(' ')
-  .slice(1)
+  .slice(2)
   .filter((argument) => !argument.startsWith('--env-file'));
 
 export interface ServerProcess {
