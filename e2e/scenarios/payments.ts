@@ -21,6 +21,22 @@ export const PAYMENT_SCENARIOS: Scenario[] = [
     ],
   },
   { name: 'charge', path: '/charge?amount=12.5&currency=USD', stores },
+  {
+    name: 'charge-new-rate',
+    path: '/charge?amount=12.5&currency=USD',
+    stores: {
+      ...stores,
+      rates: [
+        {
+          code: 'USD_OFF',
+          vesPerUnit: '900',
+          source: 'BCV',
+          fetchedAt: '2027-01-04T20:00:00Z',
+          valueDate: '2027-01-04',
+        },
+      ],
+    },
+  },
   { name: 'shopping', path: '/shopping', stores },
   { name: 'shopping-empty', path: '/shopping' },
   {

@@ -14,7 +14,7 @@ export {
   useRatesQuery,
 } from './model/rateStore';
 export { useDailyHistory } from './model/useRateHistoryQuery';
-export { useFixedRateSnapshot, useRateSnapshot } from './model/useRateSnapshot';
+export { useRateSnapshot, type RateSnapshot } from './model/useRateSnapshot';
 export { RateCaption } from './ui/RateCaption';
 export { RateChip, type RateControlProps } from './ui/RateChip';
 export { StaleBadge } from './ui/StaleBadge';

@@ -7,7 +7,7 @@ import {
   type RateTable,
   type ValueDateChoice,
 } from '@morocota/core';
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { useRates } from './rateStore';
 
 /** The rates of one moment, with what a caption must say about them. */
@@ -34,12 +34,4 @@ export function useRateSnapshot(valueDateChoice: ValueDateChoice = 'current'): R
       staleCodes: RATE_CODES.filter((code) => resolvedRates[code]?.isStale),
     };
   }, [resolvedRates, valueDateChoice]);
-}
-
-/** Keeps the first snapshot that has rates, for as long as the component is mounted. */
-export function useFixedRateSnapshot(valueDateChoice: ValueDateChoice): RateSnapshot {
-  const liveSnapshot = useRateSnapshot(valueDateChoice);
-  const [fixedSnapshot, setFixedSnapshot] = useState<RateSnapshot | null>(null);
-  if (!fixedSnapshot && Object.keys(liveSnapshot.rates).length > 0) setFixedSnapshot(liveSnapshot);
-  return fixedSnapshot ?? liveSnapshot;
 }

@@ -40,6 +40,8 @@ export const payments = defineMessages({
     charge: 'Cobrar',
     chargeAmount: 'Monto a cobrar',
     amountDue: 'Total a cobrar: {{value}}',
+    rateChanged: 'La tasa cambió desde que abriste este cobro.',
+    useNewRate: 'Usar la tasa nueva',
     fee: {
       title: 'Comisión',
       feePct: 'Comisión %',
@@ -89,6 +91,8 @@ export const payments = defineMessages({
     charge: 'Charge',
     chargeAmount: 'Amount to charge',
     amountDue: 'Amount due: {{value}}',
+    rateChanged: 'The rate has changed since you opened this charge.',
+    useNewRate: 'Use the new rate',
     fee: {
       title: 'Fee',
       feePct: 'Fee %',

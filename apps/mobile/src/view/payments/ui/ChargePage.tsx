@@ -1,21 +1,23 @@
-import { convertAmount, CURRENCIES, positiveDecimalSchema } from '@morocota/core';
+import { convertAmount, CURRENCIES, getUnitRate, positiveDecimalSchema } from '@morocota/core';
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { z } from 'zod';
 import { ProfileActions, ProfileCard, profileStore, useProfiles } from '~/entity/payment-profile';
-import { RateCaption, RateChip, useFixedRateSnapshot, useRateSelection } from '~/entity/rate';
+import { RateCaption, RateChip, useRateSelection } from '~/entity/rate';
 import { useFormatters, useTranslation } from '~/shared/i18n';
 import { useRegionFeatures } from '~/shared/location';
 import {
   AmountField,
   AmountText,
   CurrencyChip,
+  Notice,
   PickerChip,
   Screen,
   StorageNotice,
   useAmountInput,
 } from '~/shared/ui';
+import { useFixedRateSnapshot } from '../model/useFixedRateSnapshot';
 import { NoProfiles } from './NoProfiles';
 
 const parametersSchema = z.object({
@@ -40,10 +42,9 @@ export function ChargePage(): ReactNode {
 
   const profile = profiles.find(({ id }) => id === profileId) ?? profiles[0];
   const targetCurrency = profile?.currency ?? 'VES';
-  const selection = useRateSelection(useFixedRateSnapshot(parameters.valueDate), rateChoice, [
-    sourceCurrency,
-    targetCurrency,
-  ]);
+  const pair = { sourceCurrency, targetCurrency };
+  const { snapshot, liveRates, acceptLiveRates } = useFixedRateSnapshot(parameters.valueDate);
+  const selection = useRateSelection(snapshot, rateChoice, [sourceCurrency, targetCurrency]);
   if (!profile)
     return (
       <Screen title={t('payments.charge')}>
@@ -51,11 +52,11 @@ export function ChargePage(): ReactNode {
       </Screen>
     );
 
-  const amountDue =
-    amount &&
-    (convertAmount({ ...selection, amount, sourceCurrency, targetCurrency })?.amount ?? null);
+  const amountDue = amount && (convertAmount({ ...selection, ...pair, amount })?.amount ?? null);
   const amountDueText = amountDue ? formatMoney(amountDue, targetCurrency) : '—';
   const isConverted = sourceCurrency !== targetCurrency;
+  const liveRate = getUnitRate({ ...selection, ...pair, rates: liveRates });
+  const hasNewRate = liveRate !== null && liveRate !== getUnitRate({ ...selection, ...pair });
 
   return (
     <Screen
@@ -69,15 +70,14 @@ export function ChargePage(): ReactNode {
           accessibilityLabel={t('payments.amountDue', { value: amountDueText })}>
           {amountDueText}
         </AmountText>
-        {isConverted && (
-          <RateCaption
-            isCentered
-            selection={selection}
-            sourceCurrency={sourceCurrency}
-            targetCurrency={targetCurrency}
-          />
-        )}
+        {isConverted && <RateCaption isCentered selection={selection} {...pair} />}
       </View>
+      {hasNewRate && (
+        <Notice
+          message={t('payments.rateChanged')}
+          action={{ label: t('payments.useNewRate'), onPress: acceptLiveRates }}
+        />
+      )}
       <AmountField
         label={t('payments.chargeAmount')}
         autoFocus={!parameters.amount}
@@ -92,13 +92,7 @@ export function ChargePage(): ReactNode {
         {...fieldProps}
       />
       <View className="-my-1 flex-row gap-2">
-        {isConverted && (
-          <RateChip
-            selection={selection}
-            pair={{ sourceCurrency, targetCurrency }}
-            onChange={setRateChoice}
-          />
-        )}
+        {isConverted && <RateChip selection={selection} pair={pair} onChange={setRateChoice} />}
         {profiles.length > 1 && (
           <PickerChip
             title={t('payments.profile')}

@@ -116,6 +116,17 @@ describe('the charge screen', () => {
     await expectLabel('Total a cobrar: 400,00 Bs');
   });
 
+  it('takes a newer rate when the user accepts it', async () => {
+    await renderWithProfiles('/charge?amount=10&currency=USD');
+    await expectLabel('Total a cobrar: 400,00 Bs');
+    await runFixture('storeOfficialRates', '2027-01-08', { USD_OFF: '41' });
+    await runPollingIntervals();
+
+    await pressControls('Usar la tasa nueva');
+
+    await expectLabel('Total a cobrar: 410,00 Bs');
+  });
+
   it('copies four lines for a bank app', async () => {
     await renderWithProfiles('/charge?amount=30.864&currency=USD');
     await expectLabel('Total a cobrar: 1.234,56 Bs');
