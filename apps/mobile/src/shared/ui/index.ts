@@ -12,7 +12,6 @@ export * from './CurrencyChip';
 export * from './DeleteButton';
 export * from './DigitGrid';
 export * from './DigitTile';
-export * from './Divider';
 export * from './EmptyState';
 export * from './ErrorBoundary';
 export * from './ErrorNotice';
