@@ -16,10 +16,13 @@ export function BudgetPage(): ReactNode {
   const { budget } = shoppingStore.useValue();
   const { amount, isInvalid, fieldProps } = useAmountInput(budget?.amount);
   const [currency, setCurrency] = useState(budget?.currency ?? 'USD');
-  const { dialog, closeScreen } = useDiscardGuard(amount !== (budget?.amount ?? null));
+  const editedBudget = amount ? { amount, currency } : null;
+  const { dialog, closeScreen } = useDiscardGuard(
+    editedBudget?.amount !== budget?.amount || editedBudget?.currency !== budget?.currency
+  );
 
   function saveBudget(): void {
-    updateShoppingList({ budget: amount ? { amount, currency } : null });
+    updateShoppingList({ budget: editedBudget });
     closeScreen();
   }
 

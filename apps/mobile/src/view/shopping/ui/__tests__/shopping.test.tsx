@@ -72,6 +72,17 @@ describe('the list', () => {
   });
 });
 
+it("asks before Back discards a change of the budget's currency", async () => {
+  await renderApp({ url: '/shopping', stores: SAMPLE_STORES });
+  await pressControls('Presupuesto');
+  await fillField('Monto', '50');
+  await pressControls('Guardar', 'Presupuesto', 'Moneda: USD', 'VES');
+
+  await pressControls('Atrás');
+
+  await expectText('¿Salir sin guardar?');
+});
+
 describe('the scanner', () => {
   function scanBarcode(data: string) {
     return act(async () => screen.getByTestId('camera').props.onBarcode(data, 'ean13'));
