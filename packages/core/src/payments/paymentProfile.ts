@@ -8,7 +8,7 @@ export const PAYMENT_TYPES = ['pago_movil', 'zelle', 'transfer'] as const;
 export type PaymentType = (typeof PAYMENT_TYPES)[number];
 
 export const PROFILE_CURRENCIES = ['VES', 'USD', 'EUR', 'COP', 'CLP'] as const;
-export const MAX_PROFILE_TEXT_LENGTH = 120;
+const MAX_PROFILE_TEXT_LENGTH = 120;
 
 export type DetailField = 'bank' | 'phone' | 'nationalId' | 'account' | 'email' | 'holder';
 
@@ -19,7 +19,7 @@ export const DETAIL_FIELDS: Record<PaymentType, DetailField[]> = {
   transfer: ['bank', 'account', 'nationalId', 'holder'],
 };
 
-const textSchema = z.string().max(MAX_PROFILE_TEXT_LENGTH);
+const textSchema = z.string().trim().max(MAX_PROFILE_TEXT_LENGTH, 'too_long');
 
 /** A detail that the type does not have is an empty string. */
 export const paymentProfileSchema = z.object({

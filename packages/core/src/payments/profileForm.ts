@@ -4,27 +4,16 @@ import { isValidAccountNumber } from './accountNumber';
 import { findBank, isVenezuelanBankCode } from './banks';
 import { compactIdentifier } from './compactIdentifier';
 import { normalizeNationalId } from './nationalId';
-import {
-  DETAIL_FIELDS,
-  MAX_PROFILE_TEXT_LENGTH,
-  paymentProfileSchema,
-  type DetailField,
-} from './paymentProfile';
+import { DETAIL_FIELDS, paymentProfileSchema, type DetailField } from './paymentProfile';
 import { normalizeMobileNumber, normalizeUsPhoneNumber } from './phoneNumber';
 
-const textSchema = z.string().trim().max(MAX_PROFILE_TEXT_LENGTH, 'too_long');
-
-const fieldsSchema = paymentProfileSchema
-  .pick({ type: true, currency: true, international: true })
-  .extend({
-    label: textSchema,
-    holder: textSchema,
-    nationalId: textSchema,
-    bank: textSchema,
-    phone: textSchema,
-    email: textSchema,
-    account: textSchema,
-  });
+const fieldsSchema = paymentProfileSchema.omit({
+  id: true,
+  feePct: true,
+  feeMinimum: true,
+  feeFixed: true,
+  createdAt: true,
+});
 export type ProfileFormValues = z.infer<typeof fieldsSchema>;
 
 /** `error` applies when `value` is null. */

@@ -26,6 +26,10 @@ function listErrors(values) {
   return issues.map((issue) => `${issue.path[0]} ${issue.message}`);
 }
 
+it('rejects a text of more than 120 characters', () => {
+  expect(listErrors({ ...PAGO_MOVIL, holder: 'a'.repeat(121) })).toEqual(['holder too_long']);
+});
+
 it.each([
   [{ type: 'pago_movil' }, ['bank required', 'phone required', 'nationalId required']],
   [{ type: 'zelle' }, ['email required', 'holder required']],
