@@ -3,7 +3,8 @@ import { startSession } from '../../src/auth/session';
 import type { Dependencies } from '../../src/dependencies';
 import { seedInbox } from './seedInbox';
 import { seedP2pHistory } from './seedP2pHistory';
-import { seedPlateSchedule, seedStations } from './seedStations';
+import { seedPlateSchedule } from './seedPlateSchedule';
+import { seedStations } from './seedStations';
 import { TEST_LOGINS } from './testLogins';
 
 /** With live rate sources, the rate history stays real. */

@@ -1,7 +1,6 @@
-import { addDays, CLOSURE_DURATION_MS, getCaracasDate, HOUR_MS, MINUTE_MS } from '@morocota/core';
+import { CLOSURE_DURATION_MS, HOUR_MS, MINUTE_MS } from '@morocota/core';
 import { upsertUser } from '../../src/auth/queries/users';
 import type { Dependencies } from '../../src/dependencies';
-import { insertPlatePublication } from '../../src/plate-schedule/queries';
 import { applyStationChange } from '../../src/stations/applyStationChange';
 import {
   deleteOwnClosureReports,
@@ -15,7 +14,6 @@ const SAMPLE_POST = {
   source: 'Boletín de ejemplo',
   text: 'Hoy surten los terminales 3 y 4, de 6:00 a. m. a 6:00 p. m. Máximo 40 litros por vehículo.',
 };
-const TACHIRA_DIGITS_BY_DAY = [[3, 4], [5, 6], []];
 
 /** Renews the sample stations on each start, because their statuses, votes and reports expire. */
 export async function seedStations({ pool, clock }: Dependencies): Promise<void> {
@@ -66,15 +64,5 @@ export async function seedStations({ pool, clock }: Dependencies): Promise<void>
         });
       }
     }
-  }
-}
-
-export async function seedPlateSchedule({ pool, clock }: Dependencies): Promise<void> {
-  for (const [dayIndex, digits] of TACHIRA_DIGITS_BY_DAY.entries()) {
-    await insertPlatePublication(pool, {
-      date: addDays(getCaracasDate(clock.getNow()), dayIndex),
-      areaCode: 'VE20',
-      digits,
-    });
   }
 }
