@@ -62,7 +62,8 @@ export function parsePaymentDetails(message: string): PaymentDetails | null {
   if (message.length > MAX_MESSAGE_LENGTH) return null;
   let remainingText = message
     .normalize('NFKC')
-    .replace(/[*~\u200b-\u200f\u202a-\u202e]/g, '')
+    // Markup or an invisible format character (Cf) would separate an ID's letter from its digits.
+    .replace(/[*~\p{Cf}]/gu, '')
     .replace(/[\u2010-\u2015]/g, '-');
 
   // Each match is removed, so that a later, looser pattern cannot match a part of it.

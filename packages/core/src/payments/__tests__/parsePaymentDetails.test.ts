@@ -45,6 +45,18 @@ it.each([
   expect(parsePaymentDetails(message)).toMatchObject(expected);
 });
 
+it.each([
+  ['a direction mark', '\u200e'],
+  ['a direction isolate', '\u2068'],
+  ['a word joiner', '\u2060'],
+  ['a soft hyphen', '\u00ad'],
+  ['a byte order mark', '\ufeff'],
+])('ignores %s inside a field', (_name, character) => {
+  const message = `Banesco E-${character}12.345.678 0414${character}-1234567`;
+
+  expect(parsePagoMovil(message)).toEqual(['pago_movil', '0134', '04141234567', 'E12345678']);
+});
+
 it('returns null for a message without details', () => {
   expect(parsePaymentDetails('Hola, ¿cómo estás?')).toBeNull();
 });
