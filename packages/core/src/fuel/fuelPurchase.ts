@@ -1,6 +1,7 @@
-import { Decimal, roundAmount, type Currency } from '../money';
+import { Decimal, type Currency } from '../money';
 import {
   applyExchangeRate,
+  convertAtRate,
   createFixedRate,
   divideRates,
   getExchangeRate,
@@ -44,5 +45,5 @@ export function getFuelTotal(
     sourceCurrency: unit === 'litres' ? 'USD' : unit,
     targetCurrency,
   });
-  return rate && roundAmount(applyExchangeRate(amount, rate), targetCurrency);
+  return rate && convertAtRate(amount, rate, targetCurrency);
 }

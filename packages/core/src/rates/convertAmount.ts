@@ -1,8 +1,9 @@
-import { roundAmount, type Currency } from '../money';
+import type { Currency } from '../money';
 import type { Basis } from './basis';
 import type { CustomRate } from './customRate';
 import {
   applyExchangeRate,
+  convertAtRate,
   createFixedRate,
   divideRates,
   invertRate,
@@ -70,7 +71,7 @@ export function getExchangeRate({
 export function convertAmount(query: PairQuery & { amount: string }): Conversion | null {
   const rate = getExchangeRate(query);
   if (!rate) return null;
-  return { amount: roundAmount(applyExchangeRate(query.amount, rate), query.targetCurrency), rate };
+  return { amount: convertAtRate(query.amount, rate, query.targetCurrency), rate };
 }
 
 /** Returns the unrounded value of one source unit, or null when a required rate is missing. */

@@ -1,4 +1,4 @@
-import { Decimal } from '../money';
+import { Decimal, roundAmount, type Currency } from '../money';
 import type { RateCode } from './schemas';
 
 /** Target units per source unit, as a fraction, so that a conversion divides only once. */
@@ -35,4 +35,13 @@ export function divideRates(
 /** Returns the unrounded product, for callers that sum or compare before rounding. */
 export function applyExchangeRate(amount: string, rate: ExchangeRate): string {
   return Decimal(amount).times(rate.numerator).div(rate.denominator).toFixed();
+}
+
+/** Returns the product, rounded to the fraction digits of `targetCurrency`. */
+export function convertAtRate(
+  amount: string,
+  rate: ExchangeRate,
+  targetCurrency: Currency
+): string {
+  return roundAmount(applyExchangeRate(amount, rate), targetCurrency);
 }

@@ -1,5 +1,11 @@
 import { Decimal, roundAmount, type Currency, type Money } from '../money';
-import { applyExchangeRate, divideRates, invertRate, type ExchangeRate } from '../rates';
+import {
+  applyExchangeRate,
+  convertAtRate,
+  divideRates,
+  invertRate,
+  type ExchangeRate,
+} from '../rates';
 
 export interface Tender {
   currency: Currency;
@@ -29,8 +35,9 @@ function splitChange(
   if (!usdChange || !vesPerUsd) return null;
 
   const wholeDollars = Decimal(usdChange).round(0, Decimal.roundDown);
-  const vesAmount = roundAmount(
-    applyExchangeRate(Decimal(usdChange).minus(wholeDollars).toFixed(), vesPerUsd),
+  const vesAmount = convertAtRate(
+    Decimal(usdChange).minus(wholeDollars).toFixed(),
+    vesPerUsd,
     'VES'
   );
   if (wholeDollars.eq(0) || Decimal(vesAmount).eq(0)) return null;

@@ -2,6 +2,7 @@ import { Decimal, FRACTION_DIGITS, roundAmount, type Currency } from '../money';
 import { getTotalWithFee } from '../payments';
 import {
   applyExchangeRate,
+  convertAtRate,
   convertAmount,
   getMarketRate,
   getShortfallPercent,
@@ -65,7 +66,7 @@ export function getRemittance(request: RemittanceRequest, rates: RateTable): Rem
   const sentAmount = rate && getSentAmount(request, rate, rates);
   if (!rate || !sentAmount) return null;
 
-  const receivedAmount = roundAmount(applyExchangeRate(sentAmount, rate), targetCurrency);
+  const receivedAmount = convertAtRate(sentAmount, rate, targetCurrency);
   return {
     sentAmount,
     totalAmount: getTotalWithFee(sentAmount, { feePct, feeFixed, feeMinimum: '0' }, sourceCurrency),

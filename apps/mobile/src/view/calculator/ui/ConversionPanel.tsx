@@ -1,8 +1,7 @@
 import {
-  applyExchangeRate,
+  convertAtRate,
   evaluateExpression,
   getCalculatorRate,
-  roundAmount,
   type CurrencyPair,
 } from '@morocota/core';
 import { router } from 'expo-router';
@@ -34,8 +33,7 @@ export function ConversionPanel({
   const input = evaluateExpression(expression);
   const amount = input.isValid ? input.amount : null;
   const rate = getCalculatorRate({ ...selection, ...pair });
-  const result =
-    amount && rate ? roundAmount(applyExchangeRate(amount, rate), pair.targetCurrency) : null;
+  const result = amount && rate ? convertAtRate(amount, rate, pair.targetCurrency) : null;
   const crossRateCaptionCurrency = pair.sourceCurrency === 'VES' ? 'USD' : 'VES';
 
   function openCharge(): void {

@@ -1,4 +1,4 @@
-import { applyExchangeRate, listCrossRates, roundAmount, type Currency } from '@morocota/core';
+import { convertAtRate, listCrossRates, type Currency } from '@morocota/core';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { StaleBadge, type RateSelection } from '~/entity/rate';
@@ -24,7 +24,7 @@ export function CrossRateList({
   return listCrossRates({ ...selection, sourceCurrency }, currencies).map(
     ({ currency, dollarBasis, rate }) => {
       const label = dollarBasis ? `${currency} ${t(`rates.bases.${dollarBasis}`)}` : currency;
-      const result = amount && rate ? roundAmount(applyExchangeRate(amount, rate), currency) : null;
+      const result = amount && rate ? convertAtRate(amount, rate, currency) : null;
       const resultText = result ? formatDecimal(result) : '—';
       return (
         <Touchable
