@@ -6,6 +6,6 @@ export function createHealthRouter({ pool, config }: Dependencies): Router {
   return Router().get('/health', async (_request, response) => {
     const statuses = await selectSourceStatuses(pool, ['bcv', ...config.p2pSources]);
     const sources = statuses.map(({ source, lastSuccessAt }) => ({ source, lastSuccessAt }));
-    response.set('Cache-Control', 'no-store').json({ status: 'ok', sources });
+    response.json({ status: 'ok', sources });
   });
 }
