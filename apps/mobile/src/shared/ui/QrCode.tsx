@@ -16,7 +16,7 @@ export function QrCode({
   hasLogo?: boolean;
 }): ReactNode {
   const { t } = useTranslation();
-  const { canvas, 'on-primary': ink } = palette.light;
+  const { canvas, 'on-primary': foregroundColor } = palette.light;
   return (
     <View
       className="self-center overflow-hidden rounded-2xl"
@@ -27,7 +27,7 @@ export function QrCode({
         value={value}
         size={SIZE}
         quietZone={SIZE / 8}
-        color={ink}
+        color={foregroundColor}
         backgroundColor={canvas}
         ecl={hasLogo ? 'H' : 'M'}
         logo={hasLogo ? coinImage : undefined}

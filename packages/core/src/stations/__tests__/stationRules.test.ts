@@ -105,6 +105,6 @@ it.each([
   ['Maicao', false, 11.38, -72.24],
   ['Willemstad', false, 12.11, -68.93],
   ['Port of Spain', false, 10.66, -61.51],
-])('places %s in Venezuela: %s', (_name, expected, lat, lng) => {
+])('locates %s in Venezuela: %s', (_name, expected, lat, lng) => {
   expect(isInVenezuela({ lat, lng })).toBe(expected);
 });

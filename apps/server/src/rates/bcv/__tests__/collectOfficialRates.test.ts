@@ -129,7 +129,7 @@ it.each(SOURCE_FAULTS)('keeps the rates and their fetchedAt when BCV $name', asy
   );
 });
 
-it('keeps a correction after the page moves on, although the workbook still has the old value', async () => {
+it('keeps a correction after the page has a later value date, although the workbook still has the old value', async () => {
   await collectFrom(createBcv({ ...TODAY, USD: '493.3765' }, [[TODAY]]));
 
   await collectFrom(createBcv({ ...TODAY, valueDate: '2026-05-07' }, [[TODAY]]));

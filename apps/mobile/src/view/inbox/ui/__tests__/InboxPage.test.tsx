@@ -48,7 +48,7 @@ it("shows an item in the user's language, also offline", async () => {
   await expectText('Hello');
 });
 
-it('clears the unread badge for good once the list was opened', async () => {
+it('clears the unread badge permanently once the list was opened', async () => {
   await publishItem('notification');
   await renderApp();
   await pressControls('Notificaciones, 1 sin leer');

@@ -26,7 +26,7 @@ it('saves a profile from a pasted chat message', async () => {
   await expectText('0134 Banesco · 0414-1234567');
 });
 
-it('catches a mistyped account', async () => {
+it('rejects a mistyped account', async () => {
   await openNewForm();
   await pressControls('Transferencia', 'Banco', '0134 Banesco');
 
