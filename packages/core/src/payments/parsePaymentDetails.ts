@@ -34,8 +34,10 @@ const MOBILE_PATTERN = createNumberPattern(
 const US_PHONE_PATTERN = createNumberPattern(
   String.raw`(?:\+?1[ .-]*)?\(?[2-9]\d\d\)?[ .-]*\d{3}[ .-]*\d{4}`
 );
+// A long separator has no dot, so that the initial in "Ana E. - 12345678" is not the ID's letter.
+const ID_LETTER_PATTERN = /(?<![a-zà-ÿ])[VEJGPC](?:[ .:-]{0,3}|\/|[ :_)\u2212-]+)/;
 const NATIONAL_ID_PATTERN = createNumberPattern(
-  String.raw`(?:(?<![a-zà-ÿ])[VEJGPC][ .:-]{0,3})?(?:\d{1,2}([. ,])\d{3}\1\d{3}|\d{3}\.\d{3}|\d{5,9})(?:-\d)?`
+  String.raw`(?:${ID_LETTER_PATTERN.source})?(?:\d{1,2}([. ,])\d{3}\1\d{3}|\d{3}\.\d{3}|\d{5,9})(?:-\d)?`
 );
 const BANK_CODE_PATTERN = createNumberPattern(String.raw`0[16]\d\d`);
 const BANK_ALIASES = BANKS.flatMap((bank) => bank.aliases);

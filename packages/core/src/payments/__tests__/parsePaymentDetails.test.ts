@@ -57,6 +57,22 @@ it.each([
   expect(parsePagoMovil(message)).toEqual(['pago_movil', '0134', '04141234567', 'E12345678']);
 });
 
+it.each(['E _12.345.678_', '(E) 12345678', 'E/12345678', 'E\u221212345678', 'E  -  12345678'])(
+  'keeps the letter of the ID %j',
+  (idText) => {
+    const { nationalId } = parsePaymentDetails(`Banesco ${idText} 04141234567`);
+
+    expect(normalizeNationalId(nationalId)).toBe('E12345678');
+  }
+);
+
+it.each([', ', ' - ', ' / ', '\n'])(
+  'does not read an initial before %j as the letter of the ID',
+  (separator) => {
+    expect(parsePaymentDetails(`Ana E.${separator}12345678`).nationalId).toBe('12345678');
+  }
+);
+
 it('returns null for a message without details', () => {
   expect(parsePaymentDetails('Hola, ¿cómo estás?')).toBeNull();
 });
